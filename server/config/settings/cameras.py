@@ -1,0 +1,2 @@
+# URL schemes of HLS sources that phones play without the relay.
+CAMERA_DIRECT_SCHEMES = ["https"]

@@ -1,0 +1,28 @@
+from config.settings.environment import BASE_DIR, env
+
+database = env.db("DATABASE_URL")
+database["CONN_HEALTH_CHECKS"] = True
+database.setdefault("OPTIONS", {})["pool"] = {
+    "min_size": 2,
+    "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+}
+DATABASES = {"default": database}
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+
+REDIS_URL: str = env.str("REDIS_URL")
+# Namespaces keys and pub/sub channels, so that several installations can share one Redis.
+REDIS_KEY_PREFIX: str = env.str("REDIS_KEY_PREFIX", default="lintel")
+REDIS_TIMEOUT_OPTIONS = {"socket_connect_timeout": 0.5, "socket_timeout": 0.5}
+
+CACHES = {
+    "default": {
+        "BACKEND": "django.core.cache.backends.redis.RedisCache",
+        "LOCATION": REDIS_URL,
+        "KEY_PREFIX": REDIS_KEY_PREFIX,
+        "OPTIONS": REDIS_TIMEOUT_OPTIONS,
+    },
+}
+
+MEDIA_ROOT: str = env.str("MEDIA_ROOT")
+STATIC_ROOT: str | None = env.str("STATIC_ROOT", default=str(BASE_DIR / "staticfiles"))
+STATIC_URL = "static/"

@@ -1,0 +1,1 @@
+pytest_plugins = ["tests.support.accounts", "tests.support.environment", "tests.support.servers"]

@@ -1,0 +1,18 @@
+from aiohttp import web
+
+from dev.simulators import cameras, controllers, inbox, intercoms, site_fixtures
+
+
+def create_app() -> web.Application:
+    app = web.Application()
+    app.router.add_get("/", redirect_to_first_page)
+    app.router.add_post("/sites", site_fixtures.handle_create_site)
+    app.add_subapp("/controllers", controllers.create_app())
+    app.add_subapp("/cameras", cameras.create_app())
+    app.add_subapp("/intercoms", intercoms.create_app())
+    app.add_subapp("/inbox", inbox.create_app())
+    return app
+
+
+async def redirect_to_first_page(request: web.Request) -> web.Response:
+    raise web.HTTPFound("/controllers/")

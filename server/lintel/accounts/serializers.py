@@ -1,0 +1,47 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from lintel.accounts.models import StaffUser
+from lintel.core.fields import OptionalTextField
+from lintel.sites.fields import SiteRelatedField
+from lintel.sites.serializers import SiteSerializer
+
+
+class StaffUserSerializer(serializers.ModelSerializer[StaffUser]):
+    site_id = serializers.UUIDField(allow_null=True)
+    site = SiteSerializer(allow_null=True)
+    active = serializers.BooleanField(source="is_active")
+
+    class Meta:
+        model = StaffUser
+        fields = ("id", "site_id", "site", "name", "email", "role", "active", "push_token")
+        read_only_fields = fields
+
+
+class ProfileUpdateSerializer(serializers.Serializer[Any]):
+    push_token = OptionalTextField(max_length=200)
+
+
+class CredentialsSerializer(serializers.Serializer[Any]):
+    email = serializers.CharField(max_length=254)
+    password = serializers.CharField(max_length=1024, trim_whitespace=False)
+
+
+class AccessTokenSerializer(serializers.Serializer[Any]):
+    token = serializers.CharField(max_length=1024)
+
+
+class RefreshTokenSerializer(serializers.Serializer[Any]):
+    refresh_token = serializers.CharField(max_length=1024)
+
+
+class SignInResultSerializer(AccessTokenSerializer, RefreshTokenSerializer):
+    profile = StaffUserSerializer()
+
+
+class QueuedWriteSerializer(serializers.Serializer[Any]):
+    # On a shared phone, the sender of a queued write can differ from the user who made it.
+    recorded_by = SiteRelatedField(
+        queryset=StaffUser.objects.all(), default=serializers.CurrentUserDefault()
+    )

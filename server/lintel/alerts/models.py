@@ -1,0 +1,45 @@
+from django.db import models
+from django.utils import timezone
+from django.utils.translation import gettext_lazy as _
+
+from lintel.accounts.models import StaffUser
+from lintel.sites.models import SiteScopedModel
+
+
+class SubjectType(models.TextChoices):
+    ACCESS_EVENT = "access_event"
+    ACCESS_POINT = "access_point"
+    CALL_LOG = "call_log"
+    CAMERA = "camera"
+    INCIDENT = "incident"
+    VISIT = "visit"
+
+
+class Alert(SiteScopedModel):
+    """One row of the Alerts feed. The app words it from `kind`, in the user's language."""
+
+    class Kind(models.TextChoices):
+        REMOTE_OPEN = "remote_open"
+        REMOTE_OPEN_FAILED = "remote_open_failed"
+        VISITOR_ENTRY = "visitor_entry"
+        VISITOR_EXIT = "visitor_exit"
+        DENIED = "denied"
+        FORCED = "forced"
+        MISSED_CALL = "missed_call"
+        OVERSTAY = "overstay"
+
+    kind = models.CharField(max_length=32, choices=Kind)
+    subject_type = models.CharField(max_length=16, choices=SubjectType)
+    subject_id = models.UUIDField()
+    # The visitor's name or the incident's title.
+    subject_name = models.CharField(max_length=120, blank=True)
+    location = models.CharField(_("location"), max_length=120, blank=True)
+    actor = models.ForeignKey(StaffUser, models.PROTECT, null=True, related_name="+")
+    is_audible = models.BooleanField(default=False)
+    at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        indexes = [models.Index(fields=["site", "-at", "-id"], name="alert_feed")]
+
+    def __str__(self) -> str:
+        return self.kind

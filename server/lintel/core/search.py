@@ -1,0 +1,33 @@
+"""Search that ignores case, accents, punctuation and word order, served by a trigram index."""
+
+import unicodedata
+
+from django.db.models import Q
+
+MAX_SEARCH_LENGTH = 100
+TRIGRAM_LENGTH = 3
+
+
+def split_search_words(text: str) -> list[str]:
+    """Return the words of `text`, case-folded and reduced to unaccented letters and digits."""
+    decomposed_words = unicodedata.normalize("NFKD", text).casefold().split()
+    words = ["".join(filter(str.isalnum, word)) for word in decomposed_words]
+    return [word for word in words if word]
+
+
+def build_search_text(*values: str) -> str:
+    """Return the value of a `search_text` column. A space precedes each word."""
+    return "".join(f" {word}" for word in split_search_words(" ".join(values)))
+
+
+def build_substring_filter(words: list[str]) -> Q:
+    return Q(*[Q(search_text__contains=word) for word in words])
+
+
+def build_indexed_filter(words: list[str]) -> Q:
+    """Return a filter that the trigram index serves, given TRIGRAM_LENGTH characters in total."""
+    if any(len(word) >= TRIGRAM_LENGTH for word in words):
+        return build_substring_filter(words)
+    # Short words yield trigrams only as word prefixes ("li wu") or concatenated ("ab 12").
+    prefixes = [f" {word}" for word in words]
+    return build_substring_filter(prefixes) | build_substring_filter(["".join(words)])

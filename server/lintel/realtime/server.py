@@ -1,0 +1,21 @@
+import socketio
+from django.conf import settings
+
+from lintel.realtime.rooms import get_redis_channel
+
+MAX_MESSAGE_BYTES = 64 * 1024
+
+socket_server = socketio.AsyncServer(
+    async_mode="asgi",
+    client_manager=socketio.AsyncRedisManager(
+        settings.REDIS_URL,
+        channel=get_redis_channel(),
+        # A subscription is idle between events; a read timeout would drop it and lose events.
+        redis_options={"socket_timeout": None, "socket_keepalive": True},
+    ),
+    # The handshake authenticates by token, not by cookie, so the origin grants nothing.
+    cors_allowed_origins="*",
+    max_http_buffer_size=MAX_MESSAGE_BYTES,
+    ping_interval=10,
+    ping_timeout=10,
+)

@@ -1,0 +1,23 @@
+import ipaddress
+import zoneinfo
+
+from django.core.exceptions import ValidationError
+from django.utils.translation import gettext as _
+
+
+def validate_timezone(name: str) -> None:
+    if name not in zoneinfo.available_timezones():
+        raise ValidationError(
+            _("“%(name)s” is not a time zone. Use a name such as America/Santiago."),
+            params={"name": name},
+        )
+
+
+def validate_network(network: str) -> None:
+    try:
+        ipaddress.ip_network(network)
+    except ValueError as error:
+        raise ValidationError(
+            _("“%(network)s” is not a network. Use a range such as 192.168.10.0/24."),
+            params={"network": network},
+        ) from error

@@ -1,0 +1,18 @@
+from django.db.models import Q, QuerySet
+from django_filters import rest_framework as filters
+
+from lintel.core.search import MAX_SEARCH_LENGTH
+from lintel.units.models import Unit
+
+
+class UnitFilter(filters.FilterSet):
+    search = filters.CharFilter(method="filter_search", max_length=MAX_SEARCH_LENGTH)
+
+    def filter_search(self, units: QuerySet[Unit], name: str, search: str) -> QuerySet[Unit]:
+        word_filters = [
+            Q(label__unaccent__icontains=word)
+            | Q(contact_name__unaccent__icontains=word)
+            | Q(residents__name__unaccent__icontains=word)
+            for word in search.split()
+        ]
+        return units.filter(*word_filters).distinct()

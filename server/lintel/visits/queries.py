@@ -1,0 +1,40 @@
+from datetime import timedelta
+
+from django.db.models import Q, QuerySet
+from django.utils import timezone
+
+from lintel.core.search import (
+    TRIGRAM_LENGTH,
+    build_indexed_filter,
+    build_substring_filter,
+    split_search_words,
+)
+from lintel.sites.models import Site
+from lintel.visits.models import Visit
+
+# An expected visit stays listed for this long after its end, also past midnight.
+LATE_ARRIVAL_WINDOW = timedelta(hours=6)
+
+
+def select_visits() -> QuerySet[Visit]:
+    """Return visits with the related rows that VisitSerializer reads."""
+    return Visit.objects.select_related("unit", "parking_space", "created_by")
+
+
+def filter_current_visits(visits: QuerySet[Visit], site: Site) -> QuerySet[Visit]:
+    """Keep the visits that are inside, belong to the site's current day, or are upcoming."""
+    now = timezone.now()
+    day_start = site.get_day_start(now)
+    return visits.filter(
+        Q(current_until__gt=day_start) | Q(state=Visit.State.EXPECTED),
+        current_until__gt=min(day_start, now - LATE_ARRIVAL_WINDOW),
+    )
+
+
+def search_visits(visits: QuerySet[Visit], site: Site, search: str) -> QuerySet[Visit]:
+    """Search all history from TRIGRAM_LENGTH characters, and current visits below that."""
+    words = split_search_words(search)
+    listed_visits = visits.exclude(state=Visit.State.CANCELLED)
+    if len("".join(words)) >= TRIGRAM_LENGTH:
+        return listed_visits.filter(build_indexed_filter(words))
+    return filter_current_visits(listed_visits, site).filter(build_substring_filter(words))

@@ -1,0 +1,82 @@
+import uuid
+
+from rest_framework import serializers
+
+from lintel.accounts.serializers import QueuedWriteSerializer
+from lintel.core.fields import OccurredAtField, OptionalTextField, TimestampField
+from lintel.core.serializers import ErrorBodySerializer
+from lintel.sites.fields import SiteRelatedField
+from lintel.units.models import Unit
+from lintel.visits.models import ParkingIssue, ParkingSpace, Visit
+
+PARKING_CONFLICTS = [issue for issue in ParkingIssue.values if issue != ParkingIssue.NONE]
+
+
+class VisitSerializer(serializers.ModelSerializer[Visit]):
+    unit_label = serializers.CharField(source="unit.label")
+    parking_space_label = serializers.CharField(source="parking_space.label", allow_null=True)
+    created_by = serializers.UUIDField(source="created_by_id", allow_null=True)
+    created_by_name = serializers.CharField(source="created_by.name", allow_null=True)
+
+    class Meta:
+        model = Visit
+        fields = (
+            "id",
+            "site_id",
+            "kind",
+            "visitor_name",
+            "document",
+            "unit_id",
+            "unit_label",
+            "reason",
+            "start_at",
+            "end_at",
+            "state",
+            "entered_at",
+            "left_at",
+            "needs_parking",
+            "plate",
+            "plate_norm",
+            "parking_space_id",
+            "parking_space_label",
+            "parking_issue",
+            "created_by",
+            "created_by_name",
+            "registered_at",
+            "updated_at",
+        )
+        read_only_fields = fields
+
+
+class VisitFieldsSerializer(serializers.Serializer[Visit]):
+    visitor_name = serializers.CharField(max_length=120)
+    document = OptionalTextField(max_length=40)
+    unit_id = SiteRelatedField(source="unit", queryset=Unit.objects.filter(active=True))
+    reason = OptionalTextField(max_length=200)
+    start_at = TimestampField()
+    end_at = TimestampField()
+    needs_parking = serializers.BooleanField(required=False)
+    plate = OptionalTextField(max_length=20)
+    accepted_parking_issue = serializers.ChoiceField(PARKING_CONFLICTS, required=False)
+
+
+class NewVisitSerializer(VisitFieldsSerializer, QueuedWriteSerializer):
+    id = serializers.UUIDField(default=uuid.uuid4)
+    kind = serializers.ChoiceField(Visit.Kind.values, required=False)
+    at = OccurredAtField(source="registered_at")
+
+
+class MovementSerializer(QueuedWriteSerializer):
+    event_id = serializers.UUIDField(default=uuid.uuid4)
+    at = OccurredAtField()
+
+
+class VisitConflictSerializer(ErrorBodySerializer):
+    parking_issue = serializers.ChoiceField(PARKING_CONFLICTS, required=False)
+
+
+class ParkingSpaceSerializer(serializers.ModelSerializer[ParkingSpace]):
+    class Meta:
+        model = ParkingSpace
+        fields = ("id", "site_id", "label", "active")
+        read_only_fields = fields

@@ -1,0 +1,1418 @@
+openapi: 3.0.3
+info:
+  title: Lintel API
+  version: 1.0.0
+paths:
+  /access-events:
+    get:
+      operationId: listAccessEvents
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: visitId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - access-events
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAccessEventList'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /access-events/{id}:
+    get:
+      operationId: getAccessEvent
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - access-events
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessEvent'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /alerts:
+    get:
+      operationId: listAlerts
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - alerts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAlertList'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /alerts/{id}:
+    get:
+      operationId: getAlert
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alerts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Alert'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/login:
+    post:
+      operationId: signIn
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CredentialsRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResult'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/logout:
+    post:
+      operationId: signOut
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/profile:
+    get:
+      operationId: getProfile
+      tags:
+      - auth
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffUser'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateProfile
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffUser'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/refresh:
+    post:
+      operationId: refreshToken
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessToken'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /health:
+    get:
+      operationId: checkHealth
+      tags:
+      - health
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /parking-spaces:
+    get:
+      operationId: listParkingSpaces
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - parking-spaces
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedParkingSpaceList'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /parking-spaces/{id}:
+    get:
+      operationId: getParkingSpace
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - parking-spaces
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ParkingSpace'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /sites/{id}:
+    get:
+      operationId: getSite
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /sites/{id}/setup:
+    get:
+      operationId: getSiteSetup
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SiteSetup'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /units:
+    get:
+      operationId: listUnits
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - units
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedUnitList'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /units/{id}:
+    get:
+      operationId: getUnit
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - units
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Unit'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /visits:
+    get:
+      operationId: listVisits
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+        description: Part of a name or plate. From three characters it covers all
+          history.
+      - in: query
+        name: state
+        schema:
+          type: string
+          x-spec-enum-id: 33c689c6f163d591
+          enum:
+          - cancelled
+          - expected
+          - inside
+          - left
+      tags:
+      - visits
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedVisitList'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createVisit
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewVisitRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitConflict'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /visits/{id}:
+    get:
+      operationId: getVisit
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateVisit
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedVisitFieldsRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitConflict'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: cancelVisit
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /visits/{id}/entry:
+    post:
+      operationId: markVisitEntry
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MovementRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitConflict'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /visits/{id}/exit:
+    post:
+      operationId: markVisitExit
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MovementRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitConflict'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /visits/{id}/retry-parking:
+    post:
+      operationId: retryVisitParking
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitConflict'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+components:
+  schemas:
+    AccessEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        accessPointId:
+          type: string
+          format: uuid
+          nullable: true
+          title: Door
+          readOnly: true
+        accessPointName:
+          type: string
+          nullable: true
+        kind:
+          enum:
+          - remote_open
+          - visitor_entry
+          - visitor_exit
+          - denied
+          - forced
+          type: string
+          x-spec-enum-id: cffc6bf623bd78f5
+          readOnly: true
+          title: Event
+        result:
+          enum:
+          - ok
+          - failed
+          type: string
+          x-spec-enum-id: 4c60a51d3e5e13c6
+          readOnly: true
+        actorId:
+          type: string
+          format: uuid
+          nullable: true
+          title: Staff member
+          readOnly: true
+        actorName:
+          type: string
+          nullable: true
+        visitId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        visitorName:
+          type: string
+          nullable: true
+        at:
+          type: string
+          format: date-time
+          readOnly: true
+          title: Time
+      required:
+      - accessPointId
+      - accessPointName
+      - actorId
+      - actorName
+      - at
+      - id
+      - kind
+      - result
+      - siteId
+      - visitId
+      - visitorName
+    AccessToken:
+      type: object
+      properties:
+        token:
+          type: string
+          maxLength: 1024
+      required:
+      - token
+    Alert:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - remote_open
+          - remote_open_failed
+          - visitor_entry
+          - visitor_exit
+          - denied
+          - forced
+          - missed_call
+          - overstay
+          type: string
+          x-spec-enum-id: 1cdb2f730a642dee
+          readOnly: true
+        subjectType:
+          enum:
+          - access_event
+          - access_point
+          - call_log
+          - camera
+          - incident
+          - visit
+          type: string
+          x-spec-enum-id: 5df9bf664cf1ef7d
+          readOnly: true
+        subjectId:
+          type: string
+          format: uuid
+          readOnly: true
+        subjectName:
+          type: string
+          readOnly: true
+        location:
+          type: string
+          readOnly: true
+        actorId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        isAudible:
+          type: boolean
+          readOnly: true
+        at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - actorId
+      - at
+      - id
+      - isAudible
+      - kind
+      - location
+      - siteId
+      - subjectId
+      - subjectName
+      - subjectType
+    CredentialsRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 1024
+      required:
+      - email
+      - password
+    ErrorBody:
+      type: object
+      properties:
+        code:
+          type: string
+        detail:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - code
+      - detail
+    MovementRequest:
+      type: object
+      properties:
+        recordedBy:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        at:
+          type: string
+          format: date-time
+    NewVisitRequest:
+      type: object
+      properties:
+        visitorName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        document:
+          type: string
+          nullable: true
+          maxLength: 40
+        unitId:
+          type: string
+          format: uuid
+        reason:
+          type: string
+          nullable: true
+          maxLength: 200
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        needsParking:
+          type: boolean
+        plate:
+          type: string
+          nullable: true
+          maxLength: 20
+        acceptedParkingIssue:
+          enum:
+          - no_space
+          - time_mismatch
+          - unconfirmed
+          type: string
+          x-spec-enum-id: 379da1865331cfc0
+        recordedBy:
+          type: string
+          format: uuid
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - walkin
+          - invitation
+          type: string
+          x-spec-enum-id: a6f134e629569fb7
+        at:
+          type: string
+          format: date-time
+      required:
+      - endAt
+      - startAt
+      - unitId
+      - visitorName
+    PaginatedAccessEventList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccessEvent'
+        next:
+          type: string
+          nullable: true
+    PaginatedAlertList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Alert'
+        next:
+          type: string
+          nullable: true
+    PaginatedParkingSpaceList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ParkingSpace'
+        next:
+          type: string
+          nullable: true
+    PaginatedUnitList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Unit'
+        next:
+          type: string
+          nullable: true
+    PaginatedVisitList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Visit'
+        next:
+          type: string
+          nullable: true
+    ParkingSpace:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        label:
+          type: string
+          readOnly: true
+        active:
+          type: boolean
+          readOnly: true
+      required:
+      - active
+      - id
+      - label
+      - siteId
+    PatchedProfileUpdateRequest:
+      type: object
+      properties:
+        pushToken:
+          type: string
+          nullable: true
+          maxLength: 200
+    PatchedVisitFieldsRequest:
+      type: object
+      properties:
+        visitorName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        document:
+          type: string
+          nullable: true
+          maxLength: 40
+        unitId:
+          type: string
+          format: uuid
+        reason:
+          type: string
+          nullable: true
+          maxLength: 200
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        needsParking:
+          type: boolean
+        plate:
+          type: string
+          nullable: true
+          maxLength: 20
+        acceptedParkingIssue:
+          enum:
+          - no_space
+          - time_mismatch
+          - unconfirmed
+          type: string
+          x-spec-enum-id: 379da1865331cfc0
+    RefreshTokenRequest:
+      type: object
+      properties:
+        refreshToken:
+          type: string
+          minLength: 1
+          maxLength: 1024
+      required:
+      - refreshToken
+    Resident:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        phone:
+          type: string
+          readOnly: true
+      required:
+      - id
+      - name
+      - phone
+    SignInResult:
+      type: object
+      properties:
+        token:
+          type: string
+          maxLength: 1024
+        refreshToken:
+          type: string
+          maxLength: 1024
+        profile:
+          $ref: '#/components/schemas/StaffUser'
+      required:
+      - profile
+      - refreshToken
+      - token
+    Site:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        timezone:
+          type: string
+          readOnly: true
+          title: Time zone
+        configured:
+          type: boolean
+          readOnly: true
+          title: Setup finished
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+          title: Created
+      required:
+      - configured
+      - createdAt
+      - id
+      - name
+      - timezone
+    SiteSetup:
+      type: object
+      properties:
+        units:
+          type: integer
+        parkingSpaces:
+          type: integer
+        doors:
+          type: integer
+      required:
+      - doors
+      - parkingSpaces
+      - units
+    StaffUser:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          nullable: true
+        site:
+          allOf:
+          - $ref: '#/components/schemas/Site'
+          nullable: true
+        name:
+          type: string
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        role:
+          enum:
+          - staff
+          - admin
+          type: string
+          x-spec-enum-id: 6ad4eeb918f9b8a1
+          readOnly: true
+        active:
+          type: boolean
+        pushToken:
+          type: string
+          readOnly: true
+      required:
+      - active
+      - email
+      - id
+      - name
+      - pushToken
+      - role
+      - site
+      - siteId
+    Unit:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        label:
+          type: string
+          readOnly: true
+          title: Unit
+        contactName:
+          type: string
+          readOnly: true
+          title: Main contact
+        instructions:
+          type: string
+          readOnly: true
+          title: Instructions for the desk
+        residents:
+          type: array
+          items:
+            $ref: '#/components/schemas/Resident'
+      required:
+      - contactName
+      - id
+      - instructions
+      - label
+      - residents
+      - siteId
+    Visit:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - walkin
+          - invitation
+          type: string
+          x-spec-enum-id: 5165d316f0cb9ec7
+          readOnly: true
+        visitorName:
+          type: string
+          readOnly: true
+          title: Visitor
+        document:
+          type: string
+          readOnly: true
+          title: ID document
+        unitId:
+          type: string
+          format: uuid
+          readOnly: true
+        unitLabel:
+          type: string
+        reason:
+          type: string
+          readOnly: true
+        startAt:
+          type: string
+          format: date-time
+          readOnly: true
+          title: From
+        endAt:
+          type: string
+          format: date-time
+          readOnly: true
+          title: Until
+        state:
+          enum:
+          - expected
+          - inside
+          - left
+          - cancelled
+          type: string
+          x-spec-enum-id: 33c689c6f163d591
+          readOnly: true
+        enteredAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          title: Entry time
+        leftAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          title: Exit time
+        needsParking:
+          type: boolean
+          readOnly: true
+        plate:
+          type: string
+          readOnly: true
+          title: Plate as typed
+        plateNorm:
+          type: string
+          readOnly: true
+          title: Licence plate
+        parkingSpaceId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        parkingSpaceLabel:
+          type: string
+          nullable: true
+        parkingIssue:
+          enum:
+          - none
+          - no_space
+          - time_mismatch
+          - unconfirmed
+          type: string
+          x-spec-enum-id: 8ea1f60923c2bbe7
+          readOnly: true
+          title: Parking problem
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        createdByName:
+          type: string
+          nullable: true
+        registeredAt:
+          type: string
+          format: date-time
+          readOnly: true
+          title: Registered
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdBy
+      - createdByName
+      - document
+      - endAt
+      - enteredAt
+      - id
+      - kind
+      - leftAt
+      - needsParking
+      - parkingIssue
+      - parkingSpaceId
+      - parkingSpaceLabel
+      - plate
+      - plateNorm
+      - reason
+      - registeredAt
+      - siteId
+      - startAt
+      - state
+      - unitId
+      - unitLabel
+      - updatedAt
+      - visitorName
+    VisitConflict:
+      type: object
+      properties:
+        code:
+          type: string
+        detail:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+        parkingIssue:
+          enum:
+          - no_space
+          - time_mismatch
+          - unconfirmed
+          type: string
+          x-spec-enum-id: 379da1865331cfc0
+      required:
+      - code
+      - detail
+  securitySchemes:
+    jwtAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
