@@ -1288,6 +1288,9 @@ components:
         reason:
           type: string
           readOnly: true
+        passCode:
+          type: string
+          readOnly: true
         startAt:
           type: string
           format: date-time
@@ -1377,6 +1380,7 @@ components:
       - parkingIssue
       - parkingSpaceId
       - parkingSpaceLabel
+      - passCode
       - plate
       - plateNorm
       - reason

@@ -29,6 +29,7 @@ class VisitSerializer(serializers.ModelSerializer[Visit]):
             "unit_id",
             "unit_label",
             "reason",
+            "pass_code",
             "start_at",
             "end_at",
             "state",

@@ -8,10 +8,11 @@ from django.utils.translation import gettext_lazy as _
 
 from lintel.accounts.models import StaffUser
 from lintel.sites.models import SiteScopedModel
-from lintel.units.models import Unit
+from lintel.units.models import Resident, Unit
 from lintel.visits.models.parking import ParkingSpace
 
 MAX_VISIT_DURATION = timedelta(hours=24)
+PASS_CODE_LENGTH = 6
 UNBOUNDED_TIME = datetime(9000, 1, 1, tzinfo=UTC)
 
 
@@ -36,14 +37,19 @@ class Visit(SiteScopedModel):
     kind = models.CharField(_("kind"), max_length=12, choices=Kind)
     visitor_name = models.CharField(_("visitor"), max_length=120)
     document = models.CharField(_("ID document"), max_length=40, blank=True)
-    unit = models.ForeignKey(Unit, models.PROTECT, related_name="visits", verbose_name=_("unit"))
+    unit = models.ForeignKey(
+        Unit, models.PROTECT, related_name="visits", db_index=False, verbose_name=_("unit")
+    )
     reason = models.CharField(_("reason"), max_length=200, blank=True)
+    # Empty for a walk-in.
+    pass_code = models.CharField(_("pass code"), max_length=PASS_CODE_LENGTH, blank=True)
 
     start_at = models.DateTimeField(_("from"))
     end_at = models.DateTimeField(_("until"))
     state = models.CharField(_("state"), max_length=12, choices=State, default=State.EXPECTED)
     entered_at = models.DateTimeField(_("entry time"), null=True)
     left_at = models.DateTimeField(_("exit time"), null=True)
+    is_overstay_alerted = models.BooleanField(default=False, editable=False)
 
     needs_parking = models.BooleanField(_("needs parking"), default=False)
     plate = models.CharField(_("plate as typed"), max_length=20, blank=True)
@@ -55,6 +61,9 @@ class Visit(SiteScopedModel):
         _("parking problem"), max_length=16, choices=ParkingIssue, default=ParkingIssue.NONE
     )
 
+    invited_by = models.ForeignKey(
+        Resident, models.SET_NULL, null=True, related_name="+", verbose_name=_("invited by")
+    )
     # Both are null for an invitation that a resident created.
     created_by = models.ForeignKey(
         StaffUser, models.PROTECT, null=True, related_name="+", verbose_name=_("registered by")
@@ -80,6 +89,8 @@ class Visit(SiteScopedModel):
         indexes = [
             models.Index(fields=["site", "-current_until", "-id"], name="visit_current_first"),
             GinIndex(fields=["search_text"], opclasses=["gin_trgm_ops"], name="visit_search"),
+            models.Index(fields=["unit", "-current_until"], name="visit_of_unit"),
+            models.Index(fields=["end_at"], condition=Q(state="inside"), name="visit_inside"),
         ]
         constraints = [
             models.CheckConstraint(
@@ -92,6 +103,11 @@ class Visit(SiteScopedModel):
                 condition=Q(state__in=["expected", "inside"])
                 | Q(state__in=["left", "cancelled"], parking_space=None),
                 name="visit_state_valid",
+            ),
+            models.UniqueConstraint(
+                fields=["site", "pass_code"],
+                condition=~Q(pass_code=""),
+                name="visit_pass_code_unique",
             ),
         ]
 

@@ -6,6 +6,7 @@ from django.db import transaction
 
 from lintel.sites.models import Site
 from lintel.visits.models import Visit
+from lintel.visits.pass_codes import allocate_pass_code
 from lintel.visits.services.parking import release_parking_space, update_parking
 from lintel.visits.services.storage import lock_visit, require_state, save_visit, validate_visit
 
@@ -24,6 +25,8 @@ def create_visit(visit: Visit, *, accepted_parking_issue: str | None = None) -> 
     if not visit.kind:
         starts_later = visit.start_at > visit.registered_at + WALKIN_TOLERANCE
         visit.kind = Visit.Kind.INVITATION if starts_later else Visit.Kind.WALKIN
+    if visit.kind == Visit.Kind.INVITATION:
+        visit.pass_code = allocate_pass_code(visit.site_id)
     update_parking(visit, accepted_parking_issue)
     save_visit(visit)
     return visit

@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import date, timedelta
 
 import factory
 from django.utils import timezone
@@ -6,7 +6,7 @@ from django.utils import timezone
 from lintel.core.search import build_search_text
 from lintel.sites.tests.factories import SiteScopedFactory
 from lintel.units.tests.factories import UnitFactory
-from lintel.visits.models import ParkingSpace, Visit
+from lintel.visits.models import DenyListEntry, ParkingSpace, RecurringAuthorization, Visit, Weekday
 from lintel.visits.plates import normalize_plate
 
 
@@ -31,3 +31,21 @@ class VisitFactory(SiteScopedFactory):
     search_text = factory.LazyAttribute(
         lambda visit: build_search_text(visit.visitor_name, visit.plate_norm)
     )
+
+
+class RecurringAuthorizationFactory(SiteScopedFactory):
+    class Meta:
+        model = RecurringAuthorization
+
+    visitor_name = "Rosa Contreras"
+    unit = factory.SubFactory(UnitFactory, site=factory.SelfAttribute("..site"))
+    weekdays = [Weekday.TUESDAY]
+    valid_from = date(2027, 1, 1)
+
+
+class DenyListEntryFactory(SiteScopedFactory):
+    class Meta:
+        model = DenyListEntry
+
+    visitor_name = "Víctor Salas"
+    reason = "Restraining order"
