@@ -254,6 +254,197 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /incidents:
+    get:
+      operationId: listIncidents
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: state
+        schema:
+          type: string
+          enum:
+          - acknowledged
+          - open
+          - resolved
+          - unresolved
+        description: |+
+          `unresolved` selects open and acknowledged incidents.
+
+      tags:
+      - incidents
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedIncidentList'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: reportIncident
+      tags:
+      - incidents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewIncidentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Incident'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Incident'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /incidents/{id}:
+    get:
+      operationId: getIncident
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - incidents
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Incident'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /incidents/{id}/acknowledge:
+    post:
+      operationId: acknowledgeIncident
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - incidents
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Incident'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /incidents/{id}/resolve:
+    post:
+      operationId: resolveIncident
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - incidents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IncidentResolutionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Incident'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /incidents/{id}/snapshot:
+    get:
+      operationId: getIncidentSnapshot
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - incidents
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /parking-spaces:
     get:
       operationId: listParkingSpaces
@@ -816,8 +1007,10 @@ components:
           - forced
           - missed_call
           - overstay
+          - incident_raised
+          - incident_resolved
           type: string
-          x-spec-enum-id: 1cdb2f730a642dee
+          x-spec-enum-id: 7253a03bae152c48
           readOnly: true
         subjectType:
           enum:
@@ -826,9 +1019,10 @@ components:
           - call_log
           - camera
           - incident
+          - intercom
           - visit
           type: string
-          x-spec-enum-id: 5df9bf664cf1ef7d
+          x-spec-enum-id: d24b403c3872b223
           readOnly: true
         subjectId:
           type: string
@@ -845,6 +1039,35 @@ components:
           format: uuid
           nullable: true
           readOnly: true
+        actorName:
+          type: string
+          nullable: true
+        incidentKind:
+          enum:
+          - forced_door
+          - device_offline
+          - credentials_rejected
+          - deny_list_match
+          - manual
+          - null
+          type: string
+          x-spec-enum-id: 1f765797a45e36cf
+          readOnly: true
+          nullable: true
+        incidentSubjectType:
+          enum:
+          - access_event
+          - access_point
+          - call_log
+          - camera
+          - incident
+          - intercom
+          - visit
+          - null
+          type: string
+          x-spec-enum-id: be99bce343efd4dc
+          readOnly: true
+          nullable: true
         isAudible:
           type: boolean
           readOnly: true
@@ -854,8 +1077,11 @@ components:
           readOnly: true
       required:
       - actorId
+      - actorName
       - at
       - id
+      - incidentKind
+      - incidentSubjectType
       - isAudible
       - kind
       - location
@@ -893,6 +1119,173 @@ components:
       required:
       - code
       - detail
+    Incident:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - forced_door
+          - device_offline
+          - credentials_rejected
+          - deny_list_match
+          - manual
+          type: string
+          x-spec-enum-id: 85d5a349d4135c76
+          readOnly: true
+        source:
+          enum:
+          - access
+          - manual
+          - device
+          type: string
+          x-spec-enum-id: 2ad5f7db85b9ceb2
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+          title: Details
+        location:
+          type: string
+          readOnly: true
+        at:
+          type: string
+          format: date-time
+          readOnly: true
+          title: Time
+        occurrenceCount:
+          type: integer
+          readOnly: true
+          title: Times it happened
+        subjectType:
+          enum:
+          - access_event
+          - access_point
+          - call_log
+          - camera
+          - incident
+          - intercom
+          - visit
+          - null
+          type: string
+          x-spec-enum-id: be99bce343efd4dc
+          readOnly: true
+          nullable: true
+        subjectId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        subjectName:
+          type: string
+          readOnly: true
+          title: Device or visitor
+        cameraId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        snapshotUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        state:
+          enum:
+          - open
+          - acknowledged
+          - resolved
+          type: string
+          x-spec-enum-id: 7f537da763d25c2c
+          readOnly: true
+        reportedById:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        reportedByName:
+          type: string
+          nullable: true
+        acknowledgedById:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        acknowledgedByName:
+          type: string
+          nullable: true
+        acknowledgedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          title: Acknowledged
+        resolvedById:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        resolvedByName:
+          type: string
+          nullable: true
+        resolvedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          title: Resolved
+        note:
+          type: string
+          readOnly: true
+          title: How it was resolved
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - acknowledgedAt
+      - acknowledgedById
+      - acknowledgedByName
+      - at
+      - cameraId
+      - description
+      - id
+      - kind
+      - location
+      - note
+      - occurrenceCount
+      - reportedById
+      - reportedByName
+      - resolvedAt
+      - resolvedById
+      - resolvedByName
+      - siteId
+      - snapshotUrl
+      - source
+      - state
+      - subjectId
+      - subjectName
+      - subjectType
+      - title
+      - updatedAt
+    IncidentResolutionRequest:
+      type: object
+      properties:
+        note:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - note
     MovementRequest:
       type: object
       properties:
@@ -905,6 +1298,26 @@ components:
         at:
           type: string
           format: date-time
+    NewIncidentRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        location:
+          type: string
+          nullable: true
+          maxLength: 120
+        description:
+          type: string
+          nullable: true
+          maxLength: 2000
+      required:
+      - title
     NewVisitRequest:
       type: object
       properties:
@@ -985,6 +1398,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Alert'
+        next:
+          type: string
+          nullable: true
+    PaginatedIncidentList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Incident'
         next:
           type: string
           nullable: true
@@ -1420,3 +1846,4 @@ components:
       type: http
       scheme: bearer
       bearerFormat: JWT
+...

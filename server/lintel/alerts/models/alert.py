@@ -3,16 +3,9 @@ from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 
 from lintel.accounts.models import StaffUser
+from lintel.alerts.models.incident import Incident
+from lintel.alerts.models.subjects import SubjectType
 from lintel.sites.models import SiteScopedModel
-
-
-class SubjectType(models.TextChoices):
-    ACCESS_EVENT = "access_event"
-    ACCESS_POINT = "access_point"
-    CALL_LOG = "call_log"
-    CAMERA = "camera"
-    INCIDENT = "incident"
-    VISIT = "visit"
 
 
 class Alert(SiteScopedModel):
@@ -27,14 +20,18 @@ class Alert(SiteScopedModel):
         FORCED = "forced"
         MISSED_CALL = "missed_call"
         OVERSTAY = "overstay"
+        INCIDENT_RAISED = "incident_raised"
+        INCIDENT_RESOLVED = "incident_resolved"
 
     kind = models.CharField(max_length=32, choices=Kind)
     subject_type = models.CharField(max_length=16, choices=SubjectType)
     subject_id = models.UUIDField()
-    # The visitor's name or the incident's title.
+    # The name of the visitor or device, or the title of a manual incident.
     subject_name = models.CharField(max_length=120, blank=True)
     location = models.CharField(_("location"), max_length=120, blank=True)
     actor = models.ForeignKey(StaffUser, models.PROTECT, null=True, related_name="+")
+    # Set when the subject is an incident.
+    incident = models.ForeignKey(Incident, models.CASCADE, null=True, related_name="alerts")
     is_audible = models.BooleanField(default=False)
     at = models.DateTimeField(default=timezone.now)
 
