@@ -445,6 +445,267 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /packages:
+    get:
+      operationId: listPackages
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+        description: A unit's label, or part of a resident's or receiver's name, tracking
+          number, carrier or description.
+      - in: query
+        name: state
+        schema:
+          type: string
+          x-spec-enum-id: a71dabb572948285
+          enum:
+          - delivered
+          - received
+      - in: query
+        name: unitId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - packages
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPackageList'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createPackage
+      tags:
+      - packages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPackageRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Package'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Package'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /packages/{id}:
+    get:
+      operationId: getPackage
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packages
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Package'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /packages/{id}/hand-over:
+    post:
+      operationId: handOverPackage
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HandOverRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Package'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /packages/{id}/photo:
+    get:
+      operationId: getPackagePhoto
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packages
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    put:
+      operationId: uploadPackagePhoto
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packages
+      requestBody:
+        content:
+          image/jpeg:
+            schema:
+              type: string
+              format: binary
+          image/png:
+            schema:
+              type: string
+              format: binary
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Package'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /packages/{id}/thumbnail:
+    get:
+      operationId: getPackageThumbnail
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packages
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /packages/carriers:
+    get:
+      operationId: getRecentCarriers
+      tags:
+      - packages
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecentCarriers'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /parking-spaces:
     get:
       operationId: listParkingSpaces
@@ -1119,6 +1380,21 @@ components:
       required:
       - code
       - detail
+    HandOverRequest:
+      type: object
+      properties:
+        recordedBy:
+          type: string
+          format: uuid
+        receivedBy:
+          type: string
+          minLength: 1
+          maxLength: 120
+        deliveredAt:
+          type: string
+          format: date-time
+      required:
+      - receivedBy
     Incident:
       type: object
       properties:
@@ -1318,6 +1594,39 @@ components:
           maxLength: 2000
       required:
       - title
+    NewPackageRequest:
+      type: object
+      properties:
+        recordedBy:
+          type: string
+          format: uuid
+        id:
+          type: string
+          format: uuid
+        unitId:
+          type: string
+          format: uuid
+        carrier:
+          type: string
+          nullable: true
+          maxLength: 60
+        description:
+          type: string
+          nullable: true
+          maxLength: 200
+        storageLocation:
+          type: string
+          nullable: true
+          maxLength: 60
+        trackingNumber:
+          type: string
+          nullable: true
+          maxLength: 64
+        receivedAt:
+          type: string
+          format: date-time
+      required:
+      - unitId
     NewVisitRequest:
       type: object
       properties:
@@ -1375,6 +1684,101 @@ components:
       - startAt
       - unitId
       - visitorName
+    Package:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        unitId:
+          type: string
+          format: uuid
+          readOnly: true
+        unitLabel:
+          type: string
+        carrier:
+          type: string
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+        storageLocation:
+          type: string
+          readOnly: true
+        trackingNumber:
+          type: string
+          readOnly: true
+        photoUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        thumbnailUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        state:
+          enum:
+          - received
+          - delivered
+          type: string
+          x-spec-enum-id: a71dabb572948285
+          readOnly: true
+        receivedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          title: Received
+        handledBy:
+          type: string
+          format: uuid
+        handledByName:
+          type: string
+        deliveredAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          title: Handed over
+        receivedBy:
+          type: string
+          readOnly: true
+          title: Collected by
+        deliveredBy:
+          type: string
+          format: uuid
+          nullable: true
+        deliveredByName:
+          type: string
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - carrier
+      - deliveredAt
+      - deliveredBy
+      - deliveredByName
+      - description
+      - handledBy
+      - handledByName
+      - id
+      - photoUrl
+      - receivedAt
+      - receivedBy
+      - siteId
+      - state
+      - storageLocation
+      - thumbnailUrl
+      - trackingNumber
+      - unitId
+      - unitLabel
+      - updatedAt
     PaginatedAccessEventList:
       type: object
       required:
@@ -1411,6 +1815,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Incident'
+        next:
+          type: string
+          nullable: true
+    PaginatedPackageList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Package'
         next:
           type: string
           nullable: true
@@ -1519,6 +1936,15 @@ components:
           - unconfirmed
           type: string
           x-spec-enum-id: 379da1865331cfc0
+    RecentCarriers:
+      type: object
+      properties:
+        carriers:
+          type: array
+          items:
+            type: string
+      required:
+      - carriers
     RefreshTokenRequest:
       type: object
       properties:

@@ -1,0 +1,45 @@
+"""Reading an image from a request and writing one to a response."""
+
+from collections.abc import Iterable
+
+from django.db.models.fields.files import FieldFile
+from django.http import HttpResponse
+from rest_framework.exceptions import NotFound
+from rest_framework.negotiation import BaseContentNegotiation
+from rest_framework.renderers import BaseRenderer
+from rest_framework.request import Request
+
+from lintel.core.errors import BodyTooLargeError
+from lintel.packages.images import MAX_UPLOAD_BYTES
+
+CACHE_MAX_AGE_SECONDS = 24 * 60 * 60
+
+
+class FirstRendererNegotiation(BaseContentNegotiation):
+    """Ignores Accept. An image loader sends `image/*`, which would otherwise get a 406."""
+
+    def select_renderer(
+        self, request: Request, renderers: Iterable[BaseRenderer], format_suffix: str | None = None
+    ) -> tuple[BaseRenderer, str]:
+        renderer = next(iter(renderers))
+        return renderer, renderer.media_type
+
+
+def read_upload(request: Request) -> bytes:
+    """Return the raw body, whatever its Content-Type. Raises BodyTooLargeError."""
+    upload: bytes = request.read(MAX_UPLOAD_BYTES + 1)
+    if len(upload) > MAX_UPLOAD_BYTES:
+        raise BodyTooLargeError(max_bytes=MAX_UPLOAD_BYTES)
+    return upload
+
+
+def build_image_response(image_file: FieldFile) -> HttpResponse:
+    if not image_file:
+        raise NotFound
+    try:
+        with image_file.open("rb"):
+            content = image_file.read()
+    except FileNotFoundError as error:
+        raise NotFound from error
+    headers = {"Cache-Control": f"private, max-age={CACHE_MAX_AGE_SECONDS}"}
+    return HttpResponse(content, content_type="image/jpeg", headers=headers)

@@ -1,0 +1,45 @@
+from collections import Counter
+
+from django.db.models import QuerySet
+
+from lintel.core.search import (
+    TRIGRAM_LENGTH,
+    build_indexed_filter,
+    build_substring_filter,
+    split_search_words,
+)
+from lintel.packages.models import Package
+from lintel.sites.models import Site
+from lintel.units.models import Unit
+
+CARRIER_SAMPLE_SIZE = 200
+MAX_CARRIER_COUNT = 8
+
+
+def select_packages() -> QuerySet[Package]:
+    """Return packages with the related rows that PackageSerializer reads."""
+    return Package.objects.select_related("unit", "handled_by", "delivered_by")
+
+
+def search_packages(packages: QuerySet[Package], site: Site, search: str) -> QuerySet[Package]:
+    """Search all history from TRIGRAM_LENGTH characters, and pending packages below that.
+
+    A unit's exact label selects only that unit: its digits occur in many tracking numbers.
+    """
+    unit = Unit.objects.filter(site=site, label__iexact=search).only("id").first()
+    if unit is not None:
+        return packages.filter(unit=unit)
+    words = split_search_words(search)
+    if len("".join(words)) >= TRIGRAM_LENGTH:
+        return packages.filter(build_indexed_filter(words))
+    return packages.filter(build_substring_filter(words), state=Package.State.RECEIVED)
+
+
+def list_recent_carriers(site: Site) -> list[str]:
+    """Return the carriers of the latest packages, most frequent first, in their newest spelling."""
+    latest_packages = Package.objects.filter(site=site).order_by("-received_at")
+    sample = latest_packages.values_list("carrier", flat=True)[:CARRIER_SAMPLE_SIZE]
+    carriers = [carrier for carrier in sample if carrier]
+    spellings = {carrier.casefold(): carrier for carrier in reversed(carriers)}
+    package_counts = Counter(spellings[carrier.casefold()] for carrier in carriers)
+    return [carrier for carrier, _ in package_counts.most_common(MAX_CARRIER_COUNT)]
