@@ -766,6 +766,189 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /recurring-authorizations:
+    get:
+      operationId: listRecurringAuthorizations
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - recurring-authorizations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRecurringAuthorizationList'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /recurring-authorizations/{id}:
+    get:
+      operationId: getRecurringAuthorization
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recurring-authorizations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecurringAuthorization'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /shift-notes:
+    get:
+      operationId: listShiftNotes
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: unread
+        schema:
+          type: boolean
+        description: Only others' notes of the last 7 days that the user has not confirmed.
+      tags:
+      - shift-notes
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedShiftNoteList'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createShiftNote
+      tags:
+      - shift-notes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewShiftNoteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShiftNote'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShiftNote'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /shift-notes/{id}:
+    get:
+      operationId: getShiftNote
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - shift-notes
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShiftNote'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /shift-notes/{id}/confirm:
+    post:
+      operationId: confirmShiftNote
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - shift-notes
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShiftNote'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /sites/{id}:
     get:
       operationId: getSite
@@ -900,6 +1083,12 @@ paths:
         description: Number of results to return per page.
         schema:
           type: integer
+      - in: query
+        name: passCode
+        schema:
+          type: string
+        description: Finds an invitation in all history, also a cancelled one. Replaces
+          `search`.
       - in: query
         name: search
         schema:
@@ -1072,7 +1261,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/MovementRequest'
+              $ref: '#/components/schemas/EntryRequest'
       security:
       - jwtAuth: []
       responses:
@@ -1158,6 +1347,36 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/VisitConflict'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /visits/suggestions:
+    get:
+      operationId: listVisitorSuggestions
+      description: The latest visit of each of at most eight earlier visitors.
+      parameters:
+      - in: query
+        name: search
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 100
+        description: At least three characters of a name or plate.
+        required: true
+      tags:
+      - visits
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitorSuggestionList'
           description: ''
         4XX:
           description: The request was rejected.
@@ -1364,6 +1583,26 @@ components:
       required:
       - email
       - password
+    EntryRequest:
+      type: object
+      properties:
+        recordedBy:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        at:
+          type: string
+          format: date-time
+        queued:
+          type: boolean
+          description: True for a write from the offline queue, which the deny list
+            never refuses.
+        denyListOverrideNote:
+          type: string
+          nullable: true
+          maxLength: 500
     ErrorBody:
       type: object
       properties:
@@ -1627,6 +1866,18 @@ components:
           format: date-time
       required:
       - unitId
+    NewShiftNoteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - text
     NewVisitRequest:
       type: object
       properties:
@@ -1664,9 +1915,17 @@ components:
           - unconfirmed
           type: string
           x-spec-enum-id: 379da1865331cfc0
+        denyListOverrideNote:
+          type: string
+          nullable: true
+          maxLength: 500
         recordedBy:
           type: string
           format: uuid
+        queued:
+          type: boolean
+          description: True for a write from the offline queue, which the deny list
+            never refuses.
         id:
           type: string
           format: uuid
@@ -1844,6 +2103,32 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedRecurringAuthorizationList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecurringAuthorization'
+        next:
+          type: string
+          nullable: true
+    PaginatedShiftNoteList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShiftNote'
+        next:
+          type: string
+          nullable: true
     PaginatedUnitList:
       type: object
       required:
@@ -1936,6 +2221,10 @@ components:
           - unconfirmed
           type: string
           x-spec-enum-id: 379da1865331cfc0
+        denyListOverrideNote:
+          type: string
+          nullable: true
+          maxLength: 500
     RecentCarriers:
       type: object
       properties:
@@ -1945,6 +2234,86 @@ components:
             type: string
       required:
       - carriers
+    RecurringAuthorization:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        visitorName:
+          type: string
+          readOnly: true
+          title: Visitor
+        document:
+          type: string
+          readOnly: true
+          title: ID document
+        plate:
+          type: string
+          readOnly: true
+          title: Licence plate
+        plateNorm:
+          type: string
+          readOnly: true
+        unitId:
+          type: string
+          format: uuid
+          readOnly: true
+        unitLabel:
+          type: string
+        reason:
+          type: string
+          readOnly: true
+        weekdays:
+          type: array
+          items:
+            type: integer
+          description: 1 is Monday and 7 is Sunday.
+        startTime:
+          type: string
+          format: time
+          readOnly: true
+          nullable: true
+          title: From (time)
+          description: Leave both times empty for all day.
+        endTime:
+          type: string
+          format: time
+          readOnly: true
+          nullable: true
+          title: Until (time)
+        validFrom:
+          type: string
+          format: date
+          readOnly: true
+          title: First day
+        validUntil:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+          title: Last day
+          description: Leave empty for no end date.
+      required:
+      - document
+      - endTime
+      - id
+      - plate
+      - plateNorm
+      - reason
+      - siteId
+      - startTime
+      - unitId
+      - unitLabel
+      - validFrom
+      - validUntil
+      - visitorName
+      - weekdays
     RefreshTokenRequest:
       type: object
       properties:
@@ -1971,6 +2340,64 @@ components:
       - id
       - name
       - phone
+    ShiftNote:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        text:
+          type: string
+          readOnly: true
+          title: Note
+        authorId:
+          type: string
+          format: uuid
+          title: Written by
+          readOnly: true
+        authorName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+          title: Written
+        confirmations:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShiftNoteConfirmation'
+      required:
+      - authorId
+      - authorName
+      - confirmations
+      - createdAt
+      - id
+      - siteId
+      - text
+    ShiftNoteConfirmation:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+          title: Read by
+          readOnly: true
+        userName:
+          type: string
+        confirmedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          title: Read
+      required:
+      - confirmedAt
+      - userId
+      - userName
     SignInResult:
       type: object
       properties:
@@ -2264,9 +2691,27 @@ components:
           - unconfirmed
           type: string
           x-spec-enum-id: 379da1865331cfc0
+        denyListReasons:
+          type: array
+          items:
+            type: string
       required:
       - code
       - detail
+    VisitorSuggestionList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Visit'
+        next:
+          type: string
+          nullable: true
+          description: Always null.
+      required:
+      - next
+      - results
   securitySchemes:
     jwtAuth:
       type: http

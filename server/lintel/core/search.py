@@ -6,12 +6,14 @@ from django.db.models import Q
 
 MAX_SEARCH_LENGTH = 100
 TRIGRAM_LENGTH = 3
+# Unicode has no decomposition for these letters. U+0131 is the dotless i.
+BASE_LETTERS = str.maketrans("øłđ\u0131", "oldi")
 
 
 def split_search_words(text: str) -> list[str]:
     """Return the words of `text`, case-folded and reduced to unaccented letters and digits."""
-    decomposed_words = unicodedata.normalize("NFKD", text).casefold().split()
-    words = ["".join(filter(str.isalnum, word)) for word in decomposed_words]
+    folded_text = unicodedata.normalize("NFKD", text).casefold().translate(BASE_LETTERS)
+    words = ["".join(filter(str.isalnum, word)) for word in folded_text.split()]
     return [word for word in words if word]
 
 

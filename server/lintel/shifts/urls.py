@@ -1,3 +1,4 @@
-from django.urls import URLPattern
+from lintel.core.routers import build_routes
+from lintel.shifts.views import ShiftNoteViewSet
 
-urlpatterns: list[URLPattern] = []
+urlpatterns = build_routes("shift-notes", ShiftNoteViewSet)

@@ -2,8 +2,12 @@ from django.db.models import QuerySet
 from django_filters import rest_framework as filters
 
 from lintel.core.search import MAX_SEARCH_LENGTH
-from lintel.visits.models import Visit
-from lintel.visits.queries import search_visits
+from lintel.visits.models import RecurringAuthorization, Visit
+from lintel.visits.queries import (
+    filter_by_pass_code,
+    filter_unexpired_authorizations,
+    search_visits,
+)
 
 
 class VisitFilter(filters.FilterSet):
@@ -12,9 +16,23 @@ class VisitFilter(filters.FilterSet):
         help_text="Part of a name or plate. From three characters it covers all history.",
     )
     state = filters.ChoiceFilter(choices=Visit.State.choices)
+    passCode = filters.CharFilter(
+        max_length=MAX_SEARCH_LENGTH,
+        help_text="Finds an invitation in all history, also a cancelled one. Replaces `search`.",
+    )
 
     def filter_queryset(self, queryset: QuerySet[Visit]) -> QuerySet[Visit]:
         # django-filter skips an empty parameter, but an empty search selects the current visits.
         parameters = self.form.cleaned_data
-        visits = search_visits(queryset, self.request.user.site, parameters["search"])
+        if parameters["passCode"]:
+            visits = filter_by_pass_code(queryset, parameters["passCode"])
+        else:
+            visits = search_visits(queryset, self.request.user.site, parameters["search"])
         return visits.filter(state=parameters["state"]) if parameters["state"] else visits
+
+
+class RecurringAuthorizationFilter(filters.FilterSet):
+    def filter_queryset(
+        self, queryset: QuerySet[RecurringAuthorization]
+    ) -> QuerySet[RecurringAuthorization]:
+        return filter_unexpired_authorizations(queryset, self.request.user.site)

@@ -10,7 +10,8 @@ from lintel.core.search import (
     split_search_words,
 )
 from lintel.sites.models import Site
-from lintel.visits.models import Visit
+from lintel.visits.models import RecurringAuthorization, Visit
+from lintel.visits.pass_codes import normalize_pass_code
 
 # An expected visit stays listed for this long after its end, also past midnight.
 LATE_ARRIVAL_WINDOW = timedelta(hours=6)
@@ -38,3 +39,14 @@ def search_visits(visits: QuerySet[Visit], site: Site, search: str) -> QuerySet[
     if len("".join(words)) >= TRIGRAM_LENGTH:
         return listed_visits.filter(build_indexed_filter(words))
     return filter_current_visits(listed_visits, site).filter(build_substring_filter(words))
+
+
+def filter_by_pass_code(visits: QuerySet[Visit], typed_code: str) -> QuerySet[Visit]:
+    return visits.filter(pass_code=normalize_pass_code(typed_code)).exclude(pass_code="")
+
+
+def filter_unexpired_authorizations(
+    authorizations: QuerySet[RecurringAuthorization], site: Site
+) -> QuerySet[RecurringAuthorization]:
+    today = timezone.localdate(timezone=site.zone_info)
+    return authorizations.filter(Q(valid_until=None) | Q(valid_until__gte=today), unit__active=True)

@@ -1,14 +1,17 @@
 import uuid
+from typing import Any
 
 from rest_framework import serializers
 
 from lintel.accounts.serializers import QueuedWriteSerializer
 from lintel.core.fields import OccurredAtField, OptionalTextField, TimestampField
+from lintel.core.search import MAX_SEARCH_LENGTH
 from lintel.core.serializers import ErrorBodySerializer
 from lintel.sites.fields import SiteRelatedField
 from lintel.units.models import Unit
-from lintel.visits.models import ParkingIssue, ParkingSpace, Visit
+from lintel.visits.models import ParkingIssue, ParkingSpace, RecurringAuthorization, Visit
 
+MAX_OVERRIDE_NOTE_LENGTH = 500
 PARKING_CONFLICTS = [issue for issue in ParkingIssue.values if issue != ParkingIssue.NONE]
 
 
@@ -59,9 +62,17 @@ class VisitFieldsSerializer(serializers.Serializer[Visit]):
     needs_parking = serializers.BooleanField(required=False)
     plate = OptionalTextField(max_length=20)
     accepted_parking_issue = serializers.ChoiceField(PARKING_CONFLICTS, required=False)
+    deny_list_override_note = OptionalTextField(max_length=MAX_OVERRIDE_NOTE_LENGTH)
 
 
-class NewVisitSerializer(VisitFieldsSerializer, QueuedWriteSerializer):
+class ReplayedWriteSerializer(QueuedWriteSerializer):
+    queued = serializers.BooleanField(
+        required=False,
+        help_text="True for a write from the offline queue, which the deny list never refuses.",
+    )
+
+
+class NewVisitSerializer(VisitFieldsSerializer, ReplayedWriteSerializer):
     id = serializers.UUIDField(default=uuid.uuid4)
     kind = serializers.ChoiceField(Visit.Kind.values, required=False)
     at = OccurredAtField(source="registered_at")
@@ -72,12 +83,55 @@ class MovementSerializer(QueuedWriteSerializer):
     at = OccurredAtField()
 
 
+class EntrySerializer(MovementSerializer, ReplayedWriteSerializer):
+    deny_list_override_note = OptionalTextField(max_length=MAX_OVERRIDE_NOTE_LENGTH)
+
+
 class VisitConflictSerializer(ErrorBodySerializer):
     parking_issue = serializers.ChoiceField(PARKING_CONFLICTS, required=False)
+    deny_list_reasons = serializers.ListField(child=serializers.CharField(), required=False)
+
+
+class VisitorSuggestionQuerySerializer(serializers.Serializer[Any]):
+    search = serializers.CharField(
+        max_length=MAX_SEARCH_LENGTH, help_text="At least three characters of a name or plate."
+    )
+
+
+class VisitorSuggestionListSerializer(serializers.Serializer[Any]):
+    results = VisitSerializer(many=True)
+    next = serializers.CharField(allow_null=True, help_text="Always null.")
 
 
 class ParkingSpaceSerializer(serializers.ModelSerializer[ParkingSpace]):
     class Meta:
         model = ParkingSpace
         fields = ("id", "site_id", "label", "active")
+        read_only_fields = fields
+
+
+class RecurringAuthorizationSerializer(serializers.ModelSerializer[RecurringAuthorization]):
+    unit_label = serializers.CharField(source="unit.label")
+    weekdays = serializers.ListField(
+        child=serializers.IntegerField(), help_text="1 is Monday and 7 is Sunday."
+    )
+
+    class Meta:
+        model = RecurringAuthorization
+        fields = (
+            "id",
+            "site_id",
+            "visitor_name",
+            "document",
+            "plate",
+            "plate_norm",
+            "unit_id",
+            "unit_label",
+            "reason",
+            "weekdays",
+            "start_time",
+            "end_time",
+            "valid_from",
+            "valid_until",
+        )
         read_only_fields = fields

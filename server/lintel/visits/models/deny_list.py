@@ -52,7 +52,7 @@ class DenyListEntry(SiteScopedModel):
     def __str__(self) -> str:
         return self.visitor_name or self.document or self.plate
 
-    def save(self, **options: Any) -> None:  # type: ignore[override]
+    def save(self, **options: Any) -> None:
         self.name_words = split_search_words(self.visitor_name)
         self.name_parts = split_name_parts(self.visitor_name)
         self.document_key = build_identifier_key(self.document)

@@ -8,7 +8,7 @@ from django.utils.translation import gettext_lazy as _
 
 from lintel.accounts.models import StaffUser
 from lintel.sites.models import SiteScopedModel
-from lintel.units.models import Resident, Unit
+from lintel.units.models import Unit
 from lintel.visits.models.parking import ParkingSpace
 
 MAX_VISIT_DURATION = timedelta(hours=24)
@@ -61,9 +61,6 @@ class Visit(SiteScopedModel):
         _("parking problem"), max_length=16, choices=ParkingIssue, default=ParkingIssue.NONE
     )
 
-    invited_by = models.ForeignKey(
-        Resident, models.SET_NULL, null=True, related_name="+", verbose_name=_("invited by")
-    )
     # Both are null for an invitation that a resident created.
     created_by = models.ForeignKey(
         StaffUser, models.PROTECT, null=True, related_name="+", verbose_name=_("registered by")
@@ -88,6 +85,7 @@ class Visit(SiteScopedModel):
         verbose_name_plural = _("visits")
         indexes = [
             models.Index(fields=["site", "-current_until", "-id"], name="visit_current_first"),
+            models.Index(fields=["site", "-start_at", "-id"], name="visit_newest_first"),
             GinIndex(fields=["search_text"], opclasses=["gin_trgm_ops"], name="visit_search"),
             models.Index(fields=["unit", "-current_until"], name="visit_of_unit"),
             models.Index(fields=["end_at"], condition=Q(state="inside"), name="visit_inside"),

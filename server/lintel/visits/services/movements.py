@@ -9,7 +9,9 @@ from django.db import transaction
 from lintel.access.models import AccessEvent
 from lintel.access.services import find_linked_access_point, record_access_event
 from lintel.accounts.models import StaffUser
+from lintel.units.mail import notify_visitor_entry
 from lintel.visits.models import Visit
+from lintel.visits.services.deny_list import DenyListOverride, enforce_deny_list
 from lintel.visits.services.parking import release_parking_space
 from lintel.visits.services.storage import lock_visit, require_state, save_visit
 
@@ -23,17 +25,22 @@ class Movement:
 
 
 @transaction.atomic
-def mark_entry(visit_id: UUID, movement: Movement) -> Visit:
-    visit = lock_visit(visit_id, movement.sent_by.get_site())
+def mark_entry(
+    visit_id: UUID, movement: Movement, deny_list_override: DenyListOverride | None = None
+) -> Visit:
+    site = movement.sent_by.get_site()
+    visit = lock_visit(visit_id, site)
     precedes_exit = visit.left_at is not None and movement.at < visit.left_at
     if visit.state == Visit.State.INSIDE or precedes_exit:
         return visit
     require_state(visit, Visit.State.EXPECTED)
+    enforce_deny_list(visit, deny_list_override)
 
     visit.state = Visit.State.INSIDE
     visit.entered_at = movement.at
     save_visit(visit)
     record_movement(visit, AccessEvent.Kind.VISITOR_ENTRY, movement)
+    notify_visitor_entry(site, visit.unit, visitor_name=visit.visitor_name, at=movement.at)
     return visit
 
 

@@ -3,10 +3,12 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
+from django.utils import timezone
 
 from lintel.sites.models import Site
 from lintel.visits.models import Visit
 from lintel.visits.pass_codes import allocate_pass_code
+from lintel.visits.services.deny_list import DenyListOverride, enforce_deny_list
 from lintel.visits.services.parking import release_parking_space, update_parking
 from lintel.visits.services.storage import lock_visit, require_state, save_visit, validate_visit
 
@@ -16,12 +18,20 @@ PARKING_FIELDS = {"needs_parking", "start_at", "end_at"}
 
 
 @transaction.atomic
-def create_visit(visit: Visit, *, accepted_parking_issue: str | None = None) -> Visit:
+def create_visit(
+    visit: Visit,
+    *,
+    accepted_parking_issue: str | None = None,
+    deny_list_override: DenyListOverride | None = None,
+) -> Visit:
     """Validate and store the unsaved `visit`, with its parking assignment.
 
-    Raises ValidationError or ParkingConflictError, and then stores nothing.
+    Raises ValidationError, DenyListMatchError or ParkingConflictError, and then stores nothing.
     """
     validate_visit(visit)
+    # Residents must not learn who is on the deny list, so their invitations are checked at entry.
+    if visit.created_by_id is not None:
+        enforce_deny_list(visit, deny_list_override)
     if not visit.kind:
         starts_later = visit.start_at > visit.registered_at + WALKIN_TOLERANCE
         visit.kind = Visit.Kind.INVITATION if starts_later else Visit.Kind.WALKIN
@@ -39,6 +49,7 @@ def update_visit(
     *,
     site: Site,
     accepted_parking_issue: str | None = None,
+    deny_list_override: DenyListOverride | None = None,
 ) -> Visit:
     """Apply `changes`. PARKING_FIELDS can change only until the visitor leaves."""
     visit = lock_visit(visit_id, site)
@@ -48,7 +59,10 @@ def update_visit(
     for name in changed_fields:
         setattr(visit, name, changes[name])
     validate_visit(visit)
+    enforce_deny_list(visit, deny_list_override)
 
+    if visit.end_at > timezone.now():
+        visit.is_overstay_alerted = False
     if changed_fields & PARKING_FIELDS:
         require_state(visit, Visit.State.EXPECTED, Visit.State.INSIDE)
         update_parking(visit, accepted_parking_issue)
