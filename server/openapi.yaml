@@ -68,6 +68,131 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /access-points:
+    get:
+      operationId: listAccessPoints
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - access-points
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAccessPointList'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /access-points/{id}:
+    get:
+      operationId: getAccessPoint
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - access-points
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessPoint'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /access-points/{id}/open:
+    post:
+      operationId: openAccessPoint
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - access-points
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OpenCommandRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OpenResult'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /access-points/{id}/open-failures:
+    post:
+      operationId: logOpenFailure
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - access-points
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OpenFailureRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessEvent'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /alerts:
     get:
       operationId: listAlerts
@@ -1424,6 +1549,28 @@ components:
           type: string
           x-spec-enum-id: 4c60a51d3e5e13c6
           readOnly: true
+        failureReason:
+          enum:
+          - timeout
+          - unconfirmed
+          - expired
+          - inactive
+          - unreachable
+          - refused
+          - credentials_rejected
+          - certificate_untrusted
+          - address_not_allowed
+          - not_monostable
+          - null
+          type: string
+          x-spec-enum-id: 796fad4dcd18f960
+          readOnly: true
+          nullable: true
+        incidentId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
         actorId:
           type: string
           format: uuid
@@ -1452,12 +1599,70 @@ components:
       - actorId
       - actorName
       - at
+      - failureReason
       - id
+      - incidentId
       - kind
       - result
       - siteId
       - visitId
       - visitorName
+    AccessPoint:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        type:
+          enum:
+          - door
+          - barrier
+          type: string
+          x-spec-enum-id: aa4526cd2c34f078
+          readOnly: true
+        active:
+          type: boolean
+          readOnly: true
+        isDefault:
+          type: boolean
+          readOnly: true
+          title: Visitors use it by default
+        cameraId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        online:
+          type: boolean
+          readOnly: true
+        offlineSince:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - active
+      - cameraId
+      - id
+      - isDefault
+      - name
+      - offlineSince
+      - online
+      - siteId
+      - type
+      - updatedAt
     AccessToken:
       type: object
       properties:
@@ -1943,6 +2148,54 @@ components:
       - startAt
       - unitId
       - visitorName
+    OpenCommandRequest:
+      type: object
+      properties:
+        eventId:
+          type: string
+          format: uuid
+        expiresAt:
+          type: string
+          format: date-time
+    OpenFailureRequest:
+      type: object
+      properties:
+        recordedBy:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        at:
+          type: string
+          format: date-time
+      required:
+      - eventId
+    OpenResult:
+      type: object
+      properties:
+        result:
+          enum:
+          - ok
+          - failed
+          type: string
+          x-spec-enum-id: dd8f4a127103967e
+        failureReason:
+          enum:
+          - timeout
+          - unconfirmed
+          - expired
+          - inactive
+          - unreachable
+          - refused
+          - credentials_rejected
+          - certificate_untrusted
+          - address_not_allowed
+          - not_monostable
+          type: string
+          x-spec-enum-id: 796fad4dcd18f960
+      required:
+      - result
     Package:
       type: object
       properties:
@@ -2048,6 +2301,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/AccessEvent'
+        next:
+          type: string
+          nullable: true
+    PaginatedAccessPointList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccessPoint'
         next:
           type: string
           nullable: true

@@ -3,6 +3,7 @@ from django.db import models
 from django.utils.translation import gettext_lazy as _
 
 from lintel.alerts.models import SubjectType
+from lintel.cameras.models import Camera
 from lintel.devices.fields import EncryptedTextField
 from lintel.devices.models import TokenDevice
 from lintel.devices.validators import validate_base_url, validate_certificate
@@ -26,6 +27,14 @@ class AccessPoint(TokenDevice):
 
     type = models.CharField(_("type"), max_length=8, choices=Type, default=Type.DOOR)
     is_default = models.BooleanField(_("visitors use it by default"), default=False)
+    camera = models.ForeignKey(
+        Camera,
+        models.SET_NULL,
+        null=True,
+        blank=True,
+        related_name="access_points",
+        verbose_name=_("camera"),
+    )
     reports_every_unlock = models.BooleanField(
         _("reports every unlock and exit"),
         default=False,

@@ -21,11 +21,18 @@ class ControllerEvent(models.Model):
     kind = models.CharField(max_length=16, choices=Kind)
     device_event_id = models.CharField(max_length=120, blank=True)
     received_at = models.DateTimeField(default=timezone.now, db_index=True)
+    # Set on a DOOR_OPENED event until it is classified as authorized or forced.
+    needs_review = models.BooleanField(default=False)
 
     class Meta:
         indexes = [
             models.Index(
                 fields=["access_point", "kind", "received_at"], name="controller_event_recent"
+            ),
+            models.Index(
+                fields=["received_at"],
+                condition=models.Q(needs_review=True),
+                name="controller_event_unreviewed",
             ),
         ]
         constraints = [
