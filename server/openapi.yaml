@@ -297,6 +297,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /auth/profile:
     get:
       operationId: getProfile
@@ -2443,6 +2463,16 @@ components:
       - id
       - label
       - siteId
+    PasswordResetRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
     PatchedProfileUpdateRequest:
       type: object
       properties:
@@ -2781,8 +2811,6 @@ components:
           title: Unit
         contactName:
           type: string
-          readOnly: true
-          title: Main contact
         instructions:
           type: string
           readOnly: true

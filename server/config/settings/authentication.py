@@ -18,6 +18,9 @@ AUTH_PASSWORD_VALIDATORS = [
     {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
 ]
 
+# Applies to invitations and to reset links.
+PASSWORD_RESET_TIMEOUT = int(timedelta(days=3).total_seconds())
+
 SIMPLE_JWT = {
     "ACCESS_TOKEN_LIFETIME": timedelta(minutes=15),
     # The StaffSession row limits a refresh token's life, so that it never expires mid-shift.

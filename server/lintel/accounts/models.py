@@ -74,6 +74,18 @@ class StaffUser(AbstractBaseUser):
     def has_configured_site(self) -> bool:
         return self.site is not None and self.site.configured
 
+    @property
+    def is_site_administrator(self) -> bool:
+        return self.site_id is not None and self.role == StaffUser.Role.ADMIN
+
+    @property
+    def is_staff(self) -> bool:
+        """Django's flag for access to the admin site. It is False for Role.STAFF."""
+        return self.is_superuser or self.is_site_administrator
+
+    def get_full_name(self) -> str:
+        return self.name
+
     def get_site(self) -> Site:
         if self.site is None:
             raise Site.DoesNotExist(f"StaffUser {self.id} has no site.")

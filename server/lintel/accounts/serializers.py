@@ -28,6 +28,10 @@ class CredentialsSerializer(serializers.Serializer[Any]):
     password = serializers.CharField(max_length=1024, trim_whitespace=False)
 
 
+class PasswordResetSerializer(serializers.Serializer[Any]):
+    email = serializers.EmailField(max_length=254)
+
+
 class AccessTokenSerializer(serializers.Serializer[Any]):
     token = serializers.CharField(max_length=1024)
 

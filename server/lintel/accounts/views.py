@@ -8,9 +8,11 @@ from rest_framework_simplejwt.tokens import RefreshToken
 
 from lintel.accounts import services
 from lintel.accounts.models import StaffSession
+from lintel.accounts.passwords import request_password_reset
 from lintel.accounts.serializers import (
     AccessTokenSerializer,
     CredentialsSerializer,
+    PasswordResetSerializer,
     ProfileUpdateSerializer,
     RefreshTokenSerializer,
     SignInResultSerializer,
@@ -53,6 +55,16 @@ class LogoutView(PublicView):
     @extend_schema(operation_id="signOut", request=RefreshTokenSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
         services.sign_out(load_session_from_body(request))
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class PasswordResetView(PublicView):
+    @extend_schema(
+        operation_id="requestPasswordReset", request=PasswordResetSerializer, responses={204: None}
+    )
+    def post(self, request: Request) -> Response:
+        body = validate_body(PasswordResetSerializer, request.data)
+        request_password_reset(body["email"], client_address=request.META["REMOTE_ADDR"])
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

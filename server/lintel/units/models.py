@@ -1,4 +1,5 @@
 from django.db import models
+from django.db.models.functions import Upper
 from django.utils.translation import gettext_lazy as _
 
 from lintel.core.collations import NATURAL_COLLATION
@@ -20,6 +21,10 @@ class Unit(SiteScopedModel):
     def __str__(self) -> str:
         return self.label
 
+    def get_contact_name(self) -> str:
+        """Return `contact_name`, or the first resident's name if it is empty."""
+        return self.contact_name or next((resident.name for resident in self.residents.all()), "")
+
 
 class Resident(SiteScopedModel):
     unit = models.ForeignKey(Unit, models.CASCADE, related_name="residents", verbose_name=_("unit"))
@@ -33,6 +38,7 @@ class Resident(SiteScopedModel):
         verbose_name = _("resident")
         verbose_name_plural = _("residents")
         ordering = ["name"]
+        indexes = [models.Index(Upper("email"), name="resident_email")]
 
     def __str__(self) -> str:
         return self.name

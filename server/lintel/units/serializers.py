@@ -11,6 +11,7 @@ class ResidentSerializer(serializers.ModelSerializer[Resident]):
 
 
 class UnitSerializer(serializers.ModelSerializer[Unit]):
+    contact_name = serializers.CharField(source="get_contact_name")
     residents = ResidentSerializer(many=True)
 
     class Meta:

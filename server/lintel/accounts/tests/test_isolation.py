@@ -1,7 +1,15 @@
 from lintel.accounts.tests.factories import StaffUserFactory
 
 # These routes take no row id: they act on the account that the credentials or token name.
-COVERED_ROUTES = {"auth-login", "auth-refresh", "auth-logout", "auth-profile"}
+COVERED_ROUTES = {
+    "auth-login",
+    "auth-refresh",
+    "auth-logout",
+    "auth-profile",
+    "auth-password-reset",
+    "password-reset",
+    "set-password",
+}
 
 
 def test_profile_update_cannot_change_site(staff_client, site):

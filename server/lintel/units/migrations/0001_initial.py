@@ -3,6 +3,7 @@
 import uuid
 
 import django.db.models.deletion
+import django.db.models.functions.text
 from django.db import migrations, models
 
 
@@ -97,6 +98,12 @@ class Migration(migrations.Migration):
                 "verbose_name_plural": "residents",
                 "ordering": ["name"],
             },
+        ),
+        migrations.AddIndex(
+            model_name="resident",
+            index=models.Index(
+                django.db.models.functions.text.Upper("email"), name="resident_email"
+            ),
         ),
         migrations.AddConstraint(
             model_name="unit",

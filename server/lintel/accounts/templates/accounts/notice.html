@@ -1,0 +1,3 @@
+{% extends "accounts/page.html" %}
+
+{% block page %}<p class="console-paragraph">{{ notice }}</p>{% endblock %}
