@@ -8,8 +8,8 @@ django_stubs_ext.monkeypatch()
 INSTALLED_APPS = [
     "daphne",
     "lintel.console",
-    "unfold",
-    "django.contrib.admin",
+    "unfold.apps.BasicAppConfig",
+    "lintel.console.apps.ConsoleAdminConfig",
     "django.contrib.auth",
     "django.contrib.contenttypes",
     "django.contrib.messages",
