@@ -8,5 +8,8 @@ LOGGING = {
         "django": {"handlers": [], "level": "WARNING"},
         # Below ERROR, axes logs email addresses.
         "axes": {"level": "ERROR"},
+        # Below WARNING, httpx logs device URLs.
+        "httpx": {"level": "WARNING"},
+        "httpcore": {"level": "WARNING"},
     },
 }
