@@ -2,19 +2,18 @@
 
 from datetime import datetime
 from typing import Any
-from uuid import UUID
 
 from django.conf import settings
-from django.core import signing
 from django.utils import translation
 from django.utils.formats import date_format
 
 from lintel.core.mail import enqueue_mail
 from lintel.core.models import PendingMail
+from lintel.core.signed_ids import sign_id
 from lintel.sites.models import Site
 from lintel.units.models import Resident, Unit
 
-UNSUBSCRIBE_SALT = "lintel.units.mail.unsubscribe"
+UNSUBSCRIBE_PURPOSE = "resident-unsubscribe"
 
 
 def notify_visitor_entry(site: Site, unit: Unit, *, visitor_name: str, at: datetime) -> None:
@@ -63,20 +62,5 @@ def format_site_time(site: Site, instant: datetime) -> str:
 
 
 def build_unsubscribe_url(resident: Resident) -> str:
-    token = signing.Signer(salt=UNSUBSCRIBE_SALT, sep=".").sign(resident.id.hex)
+    token = sign_id(resident.id, purpose=UNSUBSCRIBE_PURPOSE)
     return f"{settings.PUBLIC_URL}/residents/unsubscribe/{token}/"
-
-
-def find_resident_by_unsubscribe_token(token: str) -> Resident | None:
-    try:
-        resident_id = UUID(signing.Signer(salt=UNSUBSCRIBE_SALT, sep=".").unsign(token))
-    except signing.BadSignature:
-        return None
-    return Resident.objects.select_related("site", "unit").filter(id=resident_id).first()
-
-
-def set_mail_subscription(resident: Resident, *, receives_mail: bool) -> None:
-    """Update each resident of the unit who shares the address, since they share each message."""
-    household = Resident.objects.filter(unit_id=resident.unit_id, email__iexact=resident.email)
-    household.update(receives_mail=receives_mail)
-    resident.receives_mail = receives_mail

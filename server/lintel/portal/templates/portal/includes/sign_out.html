@@ -1,0 +1,5 @@
+{% load i18n %}
+<form method="post" action="{% url 'portal-sign-out' %}">
+  {% csrf_token %}
+  <button class="link">{% translate "Sign out" %}</button>
+</form>

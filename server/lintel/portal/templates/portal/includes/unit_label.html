@@ -1,0 +1,1 @@
+{% load i18n %}{% blocktranslate with unit_label=unit.label %}Unit {{ unit_label }}{% endblocktranslate %}
