@@ -25,6 +25,18 @@ CELERY_BEAT_SCHEDULE = {
     "check-access-points": build_interval_entry(
         "lintel.access.tasks.check_access_points", timedelta(seconds=30)
     ),
+    "complete-abandoned-attempts": build_interval_entry(
+        "lintel.access.tasks.complete_abandoned_attempts", timedelta(seconds=30)
+    ),
+    "review-door-openings": build_interval_entry(
+        "lintel.access.tasks.review_door_openings", timedelta(seconds=30)
+    ),
+    "delete-old-controller-events": build_interval_entry(
+        "lintel.access.tasks.delete_old_controller_events", timedelta(hours=1)
+    ),
+    "check-intercoms": build_interval_entry(
+        "lintel.calls.tasks.check_intercoms", timedelta(seconds=30)
+    ),
     "check-cameras": build_interval_entry(
         "lintel.cameras.tasks.check_cameras", timedelta(seconds=30)
     ),
