@@ -385,6 +385,107 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /call-logs:
+    get:
+      operationId: listCallLogs
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: state
+        schema:
+          type: string
+          x-spec-enum-id: 7fbe35cbd185bd76
+          enum:
+          - active
+          - ended
+          - ringing
+      tags:
+      - call-logs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCallLogList'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /call-logs/{id}:
+    get:
+      operationId: getCallLog
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - call-logs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallLog'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /call-logs/{id}/open-door:
+    post:
+      operationId: openCallDoor
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - call-logs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OpenCommandRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OpenResult'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /health:
     get:
       operationId: checkHealth
@@ -583,6 +684,66 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /intercoms:
+    get:
+      operationId: listIntercoms
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - intercoms
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedIntercomList'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /intercoms/{id}:
+    get:
+      operationId: getIntercom
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - intercoms
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Intercom'
           description: ''
         4XX:
           description: The request was rejected.
@@ -905,6 +1066,24 @@ paths:
               schema:
                 $ref: '#/components/schemas/ParkingSpace'
           description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /push/test-ring:
+    post:
+      operationId: requestTestRing
+      description: Emit `test_ring` to the sockets of the requesting session after
+        ten seconds.
+      tags:
+      - push
+      security:
+      - jwtAuth: []
+      responses:
+        '202':
+          description: No response body
         4XX:
           description: The request was rejected.
           content:
@@ -1691,6 +1870,18 @@ components:
           maxLength: 1024
       required:
       - token
+    Acknowledgement:
+      type: object
+      description: The reply to a client event. `error` is null if the server accepted
+        the event.
+      properties:
+        error:
+          allOf:
+          - $ref: '#/components/schemas/ErrorBody'
+          readOnly: true
+          nullable: true
+      required:
+      - error
     Alert:
       type: object
       properties:
@@ -1794,6 +1985,221 @@ components:
       - subjectId
       - subjectName
       - subjectType
+    CallAnswer:
+      type: object
+      properties:
+        callId:
+          type: string
+          format: uuid
+        sdp:
+          type: string
+          maxLength: 32768
+          pattern: ^v=0
+      required:
+      - callId
+      - sdp
+    CallAnswerRequest:
+      type: object
+      properties:
+        callId:
+          type: string
+          format: uuid
+        sdp:
+          type: string
+          minLength: 1
+          maxLength: 32768
+          pattern: ^v=0
+      required:
+      - callId
+      - sdp
+    CallCandidate:
+      type: object
+      description: A null `candidate` marks the end of the sender's candidates.
+      properties:
+        callId:
+          type: string
+          format: uuid
+        candidate:
+          allOf:
+          - $ref: '#/components/schemas/IceCandidate'
+          nullable: true
+      required:
+      - callId
+      - candidate
+    CallCandidateRequest:
+      type: object
+      description: A null `candidate` marks the end of the sender's candidates.
+      properties:
+        callId:
+          type: string
+          format: uuid
+        candidate:
+          allOf:
+          - $ref: '#/components/schemas/IceCandidateRequest'
+          nullable: true
+      required:
+      - callId
+      - candidate
+    CallDeclineRequest:
+      type: object
+      properties:
+        callId:
+          type: string
+          format: uuid
+      required:
+      - callId
+    CallHangupRequest:
+      type: object
+      properties:
+        callId:
+          type: string
+          format: uuid
+        mediaFailed:
+          type: boolean
+          default: false
+      required:
+      - callId
+    CallLog:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        intercomId:
+          type: string
+          format: uuid
+          readOnly: true
+        intercomName:
+          type: string
+          readOnly: true
+        accessPointId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        cameraId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        hasDisplay:
+          type: boolean
+          readOnly: true
+        state:
+          enum:
+          - ringing
+          - active
+          - ended
+          type: string
+          x-spec-enum-id: 7fbe35cbd185bd76
+          readOnly: true
+        outcome:
+          enum:
+          - answered
+          - declined
+          - missed
+          - null
+          type: string
+          x-spec-enum-id: 4a758c50d98152a6
+          readOnly: true
+          nullable: true
+        endReason:
+          enum:
+          - timeout
+          - declined
+          - cancelled
+          - phone_hangup
+          - intercom_hangup
+          - media_failed
+          - phone_disconnected
+          - intercom_disconnected
+          - null
+          type: string
+          x-spec-enum-id: 1bb5fd8fd2da5858
+          readOnly: true
+          nullable: true
+          title: How it ended
+        startedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          title: Time
+        expiresAt:
+          type: string
+          format: date-time
+          readOnly: true
+        answeredAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          title: Answered
+        endedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          title: Ended
+        answeredBy:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        answeredByName:
+          type: string
+          readOnly: true
+          nullable: true
+        declinedBy:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        doorOpened:
+          type: boolean
+          readOnly: true
+        offer:
+          allOf:
+          - $ref: '#/components/schemas/CallOffer'
+          nullable: true
+          readOnly: true
+      required:
+      - accessPointId
+      - answeredAt
+      - answeredBy
+      - answeredByName
+      - cameraId
+      - declinedBy
+      - doorOpened
+      - endReason
+      - endedAt
+      - expiresAt
+      - hasDisplay
+      - id
+      - intercomId
+      - intercomName
+      - offer
+      - outcome
+      - siteId
+      - startedAt
+      - state
+    CallOffer:
+      type: object
+      properties:
+        sdp:
+          type: string
+        iceServers:
+          type: array
+          items:
+            $ref: '#/components/schemas/IceServer'
+      required:
+      - iceServers
+      - sdp
     CredentialsRequest:
       type: object
       properties:
@@ -1859,6 +2265,61 @@ components:
           format: date-time
       required:
       - receivedBy
+    IceCandidate:
+      type: object
+      properties:
+        candidate:
+          type: string
+          maxLength: 512
+        sdpMid:
+          type: string
+          nullable: true
+          maxLength: 32
+        sdpMLineIndex:
+          type: integer
+          maximum: 255
+          minimum: 0
+          nullable: true
+      required:
+      - candidate
+      - sdpMLineIndex
+      - sdpMid
+    IceCandidateRequest:
+      type: object
+      properties:
+        candidate:
+          type: string
+          minLength: 1
+          maxLength: 512
+        sdpMid:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 32
+        sdpMLineIndex:
+          type: integer
+          maximum: 255
+          minimum: 0
+          nullable: true
+      required:
+      - candidate
+      - sdpMLineIndex
+      - sdpMid
+    IceServer:
+      type: object
+      properties:
+        urls:
+          type: array
+          items:
+            type: string
+            pattern: '^(stun|turn)s?:'
+          minItems: 1
+        username:
+          type: string
+        credential:
+          type: string
+      required:
+      - urls
     Incident:
       type: object
       properties:
@@ -2026,6 +2487,102 @@ components:
           maxLength: 2000
       required:
       - note
+    Intercom:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        accessPointId:
+          type: string
+          format: uuid
+          nullable: true
+          title: Door that it opens
+          readOnly: true
+        cameraId:
+          type: string
+          format: uuid
+          nullable: true
+          title: Camera shown while it rings
+          readOnly: true
+        hasDisplay:
+          type: boolean
+          readOnly: true
+          title: Has a screen that shows staff
+        online:
+          type: boolean
+          readOnly: true
+      required:
+      - accessPointId
+      - cameraId
+      - hasDisplay
+      - id
+      - name
+      - online
+      - siteId
+    IntercomCall:
+      type: object
+      description: A call as its intercom receives it, without staff data.
+      properties:
+        callId:
+          type: string
+          format: uuid
+          readOnly: true
+        expiresAt:
+          type: string
+          format: date-time
+          readOnly: true
+        endReason:
+          enum:
+          - timeout
+          - declined
+          - cancelled
+          - phone_hangup
+          - intercom_hangup
+          - media_failed
+          - phone_disconnected
+          - intercom_disconnected
+          - null
+          type: string
+          x-spec-enum-id: 1bb5fd8fd2da5858
+          readOnly: true
+          nullable: true
+          title: How it ended
+        doorOpened:
+          type: boolean
+          readOnly: true
+      required:
+      - callId
+      - doorOpened
+      - endReason
+      - expiresAt
+    IntercomReady:
+      type: object
+      properties:
+        iceServers:
+          type: array
+          items:
+            $ref: '#/components/schemas/IceServer'
+      required:
+      - iceServers
+    IntercomRingRequest:
+      type: object
+      properties:
+        sdp:
+          type: string
+          minLength: 1
+          maxLength: 32768
+          pattern: ^v=0
+      required:
+      - sdp
     MovementRequest:
       type: object
       properties:
@@ -2350,6 +2907,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedCallLogList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CallLog'
+        next:
+          type: string
+          nullable: true
     PaginatedIncidentList:
       type: object
       required:
@@ -2360,6 +2930,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Incident'
+        next:
+          type: string
+          nullable: true
+    PaginatedIntercomList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Intercom'
         next:
           type: string
           nullable: true
@@ -2794,6 +3377,18 @@ components:
       - role
       - site
       - siteId
+    TestRing:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - expiresAt
+      - id
     Unit:
       type: object
       properties:
@@ -3011,4 +3606,49 @@ components:
       type: http
       scheme: bearer
       bearerFormat: JWT
+x-socket-messages:
+  phoneToServer:
+    call_answer:
+      $ref: '#/components/schemas/CallAnswerRequest'
+    call_candidate:
+      $ref: '#/components/schemas/CallCandidateRequest'
+    call_decline:
+      $ref: '#/components/schemas/CallDeclineRequest'
+    call_hangup:
+      $ref: '#/components/schemas/CallHangupRequest'
+  serverToPhone:
+    acknowledgement:
+      $ref: '#/components/schemas/Acknowledgement'
+    call_ringing:
+      $ref: '#/components/schemas/CallLog'
+    call_answered:
+      $ref: '#/components/schemas/CallLog'
+    call_candidate:
+      $ref: '#/components/schemas/CallCandidate'
+    call_ended:
+      $ref: '#/components/schemas/CallLog'
+    test_ring:
+      $ref: '#/components/schemas/TestRing'
+  intercomToServer:
+    ring:
+      $ref: '#/components/schemas/IntercomRingRequest'
+    candidate:
+      $ref: '#/components/schemas/CallCandidateRequest'
+    hangup:
+      $ref: '#/components/schemas/CallHangupRequest'
+  serverToIntercom:
+    ready:
+      $ref: '#/components/schemas/IntercomReady'
+    ringing:
+      $ref: '#/components/schemas/IntercomCall'
+    answer:
+      $ref: '#/components/schemas/CallAnswer'
+    candidate:
+      $ref: '#/components/schemas/CallCandidate'
+    door_opened:
+      $ref: '#/components/schemas/IntercomCall'
+    ended:
+      $ref: '#/components/schemas/IntercomCall'
+    error:
+      $ref: '#/components/schemas/ErrorBody'
 ...

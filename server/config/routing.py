@@ -3,11 +3,11 @@ from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
 from django.urls import re_path
 
-from lintel.accounts.sockets import register_connection_handlers
 from lintel.calls.routing import websocket_urlpatterns
+from lintel.calls.sockets import CallNamespace
 from lintel.realtime.server import socket_server
 
-register_connection_handlers()
+socket_server.register_namespace(CallNamespace())
 socket_route = re_path(r"^socket\.io/", socketio.ASGIApp(socket_server))
 django_route = re_path(r"", get_asgi_application())  # type: ignore[arg-type]
 

@@ -1,3 +1,9 @@
 from typing import Any
 
-websocket_urlpatterns: list[Any] = []
+from django.urls import path
+
+from lintel.calls.consumers import IntercomConsumer
+
+websocket_urlpatterns: list[Any] = [
+    path("ws/intercom", IntercomConsumer.as_asgi()),  # type: ignore[arg-type]
+]

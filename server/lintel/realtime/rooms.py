@@ -9,3 +9,7 @@ def get_redis_channel() -> str:
 
 def get_site_room(site_id: UUID) -> str:
     return f"site:{site_id}"
+
+
+def get_session_room(session_id: UUID) -> str:
+    return f"session:{session_id}"

@@ -1,12 +1,13 @@
 import socketio
 from django.conf import settings
 
+from lintel.realtime.limits import MAX_MESSAGE_LENGTH
 from lintel.realtime.rooms import get_redis_channel
-
-MAX_MESSAGE_BYTES = 64 * 1024
 
 socket_server = socketio.AsyncServer(
     async_mode="asgi",
+    # Handle each client's events in order. Other clients are still served concurrently.
+    async_handlers=False,
     client_manager=socketio.AsyncRedisManager(
         settings.REDIS_URL,
         channel=get_redis_channel(),
@@ -15,7 +16,7 @@ socket_server = socketio.AsyncServer(
     ),
     # The handshake authenticates by token, not by cookie, so the origin grants nothing.
     cors_allowed_origins="*",
-    max_http_buffer_size=MAX_MESSAGE_BYTES,
+    max_http_buffer_size=MAX_MESSAGE_LENGTH,
     ping_interval=10,
     ping_timeout=10,
 )

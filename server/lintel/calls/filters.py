@@ -1,0 +1,12 @@
+import django_filters
+from django.db.models import QuerySet
+
+from lintel.calls.models import CallLog
+
+
+class CallLogFilter(django_filters.FilterSet):
+    state = django_filters.ChoiceFilter(choices=CallLog.State.choices, method="filter_state")
+
+    def filter_state(self, calls: QuerySet[CallLog], name: str, state: str) -> QuerySet[CallLog]:
+        # The condition on ended_at lets PostgreSQL use the partial index of calls in progress.
+        return calls.filter(state=state, ended_at__isnull=state != CallLog.State.ENDED)
