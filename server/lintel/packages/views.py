@@ -7,9 +7,11 @@ from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from lintel.core.errors import BodyTooLargeError
+from lintel.core.image_responses import FirstRendererNegotiation, build_image_response
 from lintel.core.serializers import ErrorBodySerializer
 from lintel.packages.filters import PackageFilter
-from lintel.packages.image_http import FirstRendererNegotiation, build_image_response, read_upload
+from lintel.packages.images import MAX_UPLOAD_BYTES
 from lintel.packages.models import Package
 from lintel.packages.photo_storage import store_package_photo
 from lintel.packages.queries import list_recent_carriers, select_packages
@@ -75,3 +77,11 @@ class PackageViewSet(SiteScopedViewSet[Package]):
     @action(detail=True, url_path="thumbnail", content_negotiation_class=FirstRendererNegotiation)
     def get_thumbnail(self, request: Request, pk: UUID) -> HttpResponse:
         return build_image_response(self.get_object().thumbnail)
+
+
+def read_upload(request: Request) -> bytes:
+    """Return the raw body, whatever its Content-Type. Raises BodyTooLargeError."""
+    upload: bytes = request.read(MAX_UPLOAD_BYTES + 1)
+    if len(upload) > MAX_UPLOAD_BYTES:
+        raise BodyTooLargeError(max_bytes=MAX_UPLOAD_BYTES)
+    return upload

@@ -1,4 +1,4 @@
-"""Reading an image from a request and writing one to a response."""
+"""Serves stored JPEG files from API views."""
 
 from collections.abc import Iterable
 
@@ -8,9 +8,6 @@ from rest_framework.exceptions import NotFound
 from rest_framework.negotiation import BaseContentNegotiation
 from rest_framework.renderers import BaseRenderer
 from rest_framework.request import Request
-
-from lintel.core.errors import BodyTooLargeError
-from lintel.packages.images import MAX_UPLOAD_BYTES
 
 CACHE_MAX_AGE_SECONDS = 24 * 60 * 60
 
@@ -23,14 +20,6 @@ class FirstRendererNegotiation(BaseContentNegotiation):
     ) -> tuple[BaseRenderer, str]:
         renderer = next(iter(renderers))
         return renderer, renderer.media_type
-
-
-def read_upload(request: Request) -> bytes:
-    """Return the raw body, whatever its Content-Type. Raises BodyTooLargeError."""
-    upload: bytes = request.read(MAX_UPLOAD_BYTES + 1)
-    if len(upload) > MAX_UPLOAD_BYTES:
-        raise BodyTooLargeError(max_bytes=MAX_UPLOAD_BYTES)
-    return upload
 
 
 def build_image_response(image_file: FieldFile) -> HttpResponse:
