@@ -25,7 +25,7 @@ def is_valid_base_url(base_url: str) -> bool:
 
 
 def validate_certificate(certificate: str) -> None:
-    if count_certificates(certificate) != 1:
+    if count_certificates(certificate) != 1 or "PRIVATE KEY" in certificate:
         raise ValidationError(
             _("Paste the device's own certificate, from BEGIN CERTIFICATE to END CERTIFICATE.")
         )

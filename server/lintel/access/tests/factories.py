@@ -2,6 +2,7 @@ import factory
 from django.utils import timezone
 
 from lintel.access.models import AccessEvent, AccessPoint
+from lintel.access.tests.fake_authentication import API_TOKEN, PASSWORD, USERNAME
 from lintel.sites.tests.factories import SiteScopedFactory
 
 
@@ -10,6 +11,9 @@ class AccessPointFactory(SiteScopedFactory):
         model = AccessPoint
 
     name = "Main entrance"
+    username = USERNAME
+    password = PASSWORD
+    api_token = API_TOKEN
 
 
 class AccessEventFactory(SiteScopedFactory):

@@ -1,0 +1,58 @@
+import pytest
+
+from lintel.access.tests.factories import AccessPointFactory
+from lintel.alerts.models import Alert, Incident
+from lintel.devices.tokens import issue_device_token
+
+pytestmark = pytest.mark.usefixtures("clock")
+
+
+def test_forced_event_opens_incident(post_event, staff_client):
+    post_event("forced")
+
+    [incident] = staff_client.get("/incidents?state=open").json()["results"]
+
+    assert (incident["kind"], incident["source"]) == ("forced_door", "access")
+
+
+def test_event_and_alert_refer_to_incident(post_event, capture_events):
+    with capture_events() as events:
+        post_event("forced")
+
+    [incident], [event], [alert] = events["incident"], events["access_event"], events["alert"]
+    assert event["incidentId"] == alert["subjectId"] == incident["id"]
+
+
+def test_second_event_attaches_to_open_incident(post_event):
+    post_event("forced", id=1)
+    post_event("forced", id=2)
+
+    assert Incident.objects.get().occurrence_count == 2
+
+
+def test_event_after_acknowledgement_opens_new_incident(post_event):
+    post_event("forced", id=1)
+    Incident.objects.update(state="acknowledged")
+
+    post_event("forced", id=2)
+
+    assert Incident.objects.count() == 2
+
+
+@pytest.mark.parametrize(("delay_seconds", "expected_audible"), [(59, False), (60, True)])
+def test_door_sounds_once_a_minute(post_event, clock, delay_seconds, expected_audible):
+    post_event("forced")
+    clock.shift(delay_seconds)
+
+    post_event("forced")
+
+    assert Alert.objects.latest("at").is_audible is expected_audible
+
+
+def test_second_door_sounds_in_same_minute(anonymous_client, site, post_event):
+    token = issue_device_token(AccessPointFactory(site=site, name="Pool gate"))
+    post_event("forced")
+
+    anonymous_client.get(f"/controller-events?token={token}&kind=forced")
+
+    assert Alert.objects.get(location="Pool gate").is_audible
