@@ -6,7 +6,7 @@ from typing import IO, Any
 
 from rest_framework import serializers
 from rest_framework.exceptions import ParseError
-from rest_framework.parsers import MultiPartParser
+from rest_framework.parsers import BaseParser, MultiPartParser
 
 from lintel.access.models import AccessPoint, ControllerEvent
 from lintel.access.queries import select_access_points
@@ -31,7 +31,7 @@ KINDS_BY_EVENT_TYPE = {
 }
 
 
-class MultipartNotificationParser(JSONObjectParser):
+class MultipartNotificationParser(BaseParser):
     """Parses the JSON in the first text part, whose name varies with the firmware."""
 
     media_type = "multipart/form-data"
@@ -44,7 +44,7 @@ class MultipartNotificationParser(JSONObjectParser):
         text_parts = list(MultiPartParser().parse(stream, media_type, parser_context).data.values())
         if not text_parts:
             raise ParseError("Multipart body has no text part.")
-        return super().parse(BytesIO(str(text_parts[0]).encode()))
+        return JSONObjectParser().parse(BytesIO(str(text_parts[0]).encode()))
 
 
 class AccessControllerEventSerializer(serializers.Serializer[Any]):

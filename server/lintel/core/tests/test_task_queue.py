@@ -6,9 +6,13 @@ from celery import Celery
 from lintel.core.task_queue import enqueue_task
 
 
+def get_row_id(row_id):
+    return row_id
+
+
 def create_task(broker_url):
     app = Celery(broker=broker_url, set_as_current=False, fixups=[])
-    return app.task(lambda row_id: None, name="process_row", shared=False)
+    return app.task(get_row_id, shared=False, lazy=False)
 
 
 def count_connections(listener):
