@@ -1,10 +1,9 @@
 from uuid import UUID
 
-from django.http import FileResponse
+from django.http import HttpResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
-from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -17,6 +16,10 @@ from lintel.alerts.serializers import (
     IncidentResolutionSerializer,
     IncidentSerializer,
     NewIncidentSerializer,
+)
+from lintel.core.image_responses import (
+    FirstRendererNegotiation,
+    build_image_response,
 )
 from lintel.sites.viewsets import SiteScopedViewSet
 
@@ -64,11 +67,11 @@ class IncidentViewSet(SiteScopedViewSet[Incident]):
     @extend_schema(
         operation_id="getIncidentSnapshot", responses={(200, "image/jpeg"): OpenApiTypes.BINARY}
     )
-    @action(detail=True, url_path="snapshot", url_name="snapshot")
-    def get_snapshot(self, request: Request, pk: UUID) -> FileResponse:
-        snapshot = self.get_object().snapshot
-        if not snapshot:
-            raise NotFound(f"Incident {pk} has no snapshot.")
-        return FileResponse(
-            snapshot.open(), content_type="image/jpeg", headers={"Cache-Control": "private"}
-        )
+    @action(
+        detail=True,
+        url_path="snapshot",
+        url_name="snapshot",
+        content_negotiation_class=FirstRendererNegotiation,
+    )
+    def get_snapshot(self, request: Request, pk: UUID) -> HttpResponse:
+        return build_image_response(self.get_object().snapshot)
