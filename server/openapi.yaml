@@ -486,6 +486,94 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /cameras:
+    get:
+      operationId: listCameras
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - cameras
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCameraList'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /cameras/{id}:
+    get:
+      operationId: getCamera
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cameras
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Camera'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /cameras/{id}/thumbnail:
+    get:
+      operationId: getCameraThumbnail
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cameras
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /health:
     get:
       operationId: checkHealth
@@ -2200,6 +2288,59 @@ components:
       required:
       - iceServers
       - sdp
+    Camera:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        active:
+          type: boolean
+          readOnly: true
+        online:
+          type: boolean
+          readOnly: true
+        streamUrlExpiresAt:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+        streamUrl:
+          type: string
+          readOnly: true
+        thumbnailUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        thumbnailAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          title: Latest picture
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - active
+      - id
+      - name
+      - online
+      - siteId
+      - streamUrl
+      - streamUrlExpiresAt
+      - thumbnailAt
+      - thumbnailUrl
+      - updatedAt
     CredentialsRequest:
       type: object
       properties:
@@ -2917,6 +3058,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/CallLog'
+        next:
+          type: string
+          nullable: true
+    PaginatedCameraList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Camera'
         next:
           type: string
           nullable: true

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from lintel.cameras.views import CameraViewSet, StreamAuthorizationView
+from lintel.core.routers import build_routes
+
+urlpatterns = [
+    *build_routes("cameras", CameraViewSet),
+    path("internal/mediamtx/auth", StreamAuthorizationView.as_view(), name="mediamtx-auth"),
+]
