@@ -16,6 +16,8 @@ def enqueue_task(task: "Task[Any, Any]", *args: Any, countdown: float | None = N
         # By default, Celery and its transport each retry for seconds while the request waits.
         transport_options = {**settings.REDIS_TIMEOUT_OPTIONS, "max_retries": 0}
         with task.app.connection_for_write(transport_options=transport_options) as connection:
-            task.apply_async(args, countdown=countdown, connection=connection, retry=False)
+            task.app.send_task(
+                task.name, args, countdown=countdown, connection=connection, retry=False
+            )
 
     transaction.on_commit(send_task, robust=True)
