@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from http.client import HTTPConnection
 from uuid import uuid4
 
 import pytest
@@ -72,6 +73,18 @@ def test_parallel_requests_with_one_event_id_pulse_once(client, controller, open
 
     assert {response.status_code for response in responses} == {200}
     assert len(controller.requests) == 1
+
+
+def test_attempt_is_logged_when_client_disconnects(client, controller, open_url):
+    controller.suspend_responses()
+    connection = HTTPConnection(client.base_url.host, client.base_url.port)
+    connection.request("POST", open_url, headers=client.headers)
+    wait_until(lambda: controller.requests)
+
+    connection.close()
+
+    [event] = wait_until(lambda: client.get("/access-events").json()["results"])
+    assert event["failureReason"] == "unconfirmed"
 
 
 def test_opening_reaches_socket(server, client, connect_socket, staff_user, open_url):

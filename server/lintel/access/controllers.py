@@ -4,6 +4,7 @@
 """
 
 import asyncio
+import logging
 from collections.abc import Awaitable, Callable, Sequence
 from datetime import datetime
 
@@ -16,6 +17,8 @@ from lintel.access.drivers.base import ControllerError, Driver
 from lintel.access.models import AccessPoint, FailureReason
 from lintel.devices.addresses import AddressNotAllowedError
 from lintel.devices.http import create_device_client
+
+logger = logging.getLogger(__name__)
 
 MAX_CONCURRENT_CHECKS = 100
 
@@ -41,8 +44,13 @@ async def check_controllers(access_points: Sequence[AccessPoint]) -> list[Failur
     semaphore = asyncio.Semaphore(MAX_CONCURRENT_CHECKS)
 
     async def check_within_limit(access_point: AccessPoint) -> FailureReason | None:
-        async with semaphore:
-            return await check_controller(access_point)
+        try:
+            async with semaphore:
+                return await check_controller(access_point)
+        except Exception as error:
+            # One controller must not stop every site's checks. The message can contain its URL.
+            logger.error("Check of access point %s raised %s.", access_point.id, type(error))
+            return FailureReason.UNCONFIRMED
 
     return await asyncio.gather(*map(check_within_limit, access_points))
 

@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from django.http import HttpResponse
-from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
 from rest_framework.request import Request
@@ -18,6 +17,7 @@ from lintel.alerts.serializers import (
     NewIncidentSerializer,
 )
 from lintel.core.image_responses import (
+    IMAGE_RESPONSES,
     FirstRendererNegotiation,
     build_image_response,
 )
@@ -64,9 +64,7 @@ class IncidentViewSet(SiteScopedViewSet[Incident]):
             services.resolve_incident(incident.id, actor=self.user, note=note)
         )
 
-    @extend_schema(
-        operation_id="getIncidentSnapshot", responses={(200, "image/jpeg"): OpenApiTypes.BINARY}
-    )
+    @extend_schema(operation_id="getIncidentSnapshot", responses=IMAGE_RESPONSES)
     @action(
         detail=True,
         url_path="snapshot",

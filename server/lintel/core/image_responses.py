@@ -4,12 +4,14 @@ from collections.abc import Iterable
 
 from django.db.models.fields.files import FieldFile
 from django.http import HttpResponse
+from drf_spectacular.types import OpenApiTypes
 from rest_framework.exceptions import NotFound
 from rest_framework.negotiation import BaseContentNegotiation
 from rest_framework.renderers import BaseRenderer
 from rest_framework.request import Request
 
 CACHE_MAX_AGE_SECONDS = 24 * 60 * 60
+IMAGE_RESPONSES = {(200, "image/jpeg"): OpenApiTypes.BINARY}
 
 
 class FirstRendererNegotiation(BaseContentNegotiation):

@@ -1,5 +1,6 @@
 """Remote opening. The primary key of the AccessEvent guarantees one command per `event_id`."""
 
+from asyncio import CancelledError
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -64,7 +65,11 @@ def request_opening(access_point: AccessPoint, expires_at: datetime | None) -> F
     # Return the connection to the pool: the command can block for CONTROLLER_TIMEOUT_SECONDS.
     if not connection.in_atomic_block:
         connection.close()
-    return async_to_sync(send_open_command)(access_point, expires_at)
+    try:
+        return async_to_sync(send_open_command)(access_point, expires_at)
+    except CancelledError:
+        # Django cancels the command when the client disconnects. It must still be logged.
+        return FailureReason.UNCONFIRMED
 
 
 @transaction.atomic

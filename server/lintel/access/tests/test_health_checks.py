@@ -45,6 +45,15 @@ def test_each_door_gets_own_result(access_point, controller):
     }
 
 
+def test_unexpected_error_does_not_stop_other_checks(access_point, controller):
+    AccessPointFactory(base_url=controller.url, certificate="not PEM")
+    AccessPoint.objects.update(online=False)
+
+    check_access_points()
+
+    assert AccessPoint.objects.get(online=True) == access_point
+
+
 def test_inactive_door_is_not_checked(access_point, controller):
     AccessPoint.objects.update(active=False)
 

@@ -50,6 +50,12 @@ def test_opening_adds_silent_alert(post_open, capture_events):
     assert (alert["kind"], alert["isAudible"]) == ("remote_open", False)
 
 
+def test_opening_takes_constant_query_count(post_open, django_assert_num_queries):
+    # Six of these create and release savepoints.
+    with django_assert_num_queries(13):
+        post_open()
+
+
 def test_refused_command_names_reason(controller, post_open):
     controller.reply = Reply({"result": "failed"})
 
