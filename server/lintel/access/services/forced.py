@@ -11,6 +11,8 @@ from lintel.alerts.services import (
     raise_alert,
     update_incident,
 )
+from lintel.cameras.tasks import store_incident_snapshot
+from lintel.core.task_queue import enqueue_task
 
 AUDIBLE_ALERT_INTERVAL = timedelta(minutes=1)
 
@@ -31,6 +33,8 @@ def record_forced_opening(access_point: AccessPoint, at: datetime) -> None:
     alert = build_incident_alert(incident, Alert.Kind.FORCED)
     alert.is_audible = not has_recent_audible_alert(access_point)
     raise_alert(alert)
+    if incident.camera_id and not incident.snapshot:
+        enqueue_task(store_incident_snapshot, str(incident.id))
 
 
 def create_or_update_incident(access_point: AccessPoint, at: datetime) -> Incident:

@@ -1,10 +1,28 @@
-import pytest
+from unittest.mock import patch
 
+import pytest
+from kombu.exceptions import OperationalError
+
+from lintel.access.models import AccessPoint
 from lintel.access.tests.factories import AccessPointFactory
 from lintel.alerts.models import Alert, Incident
+from lintel.cameras.tests.factories import CameraFactory
 from lintel.devices.tokens import issue_device_token
 
 pytestmark = pytest.mark.usefixtures("clock")
+
+
+@pytest.fixture
+def send_task():
+    with patch("celery.Celery.send_task") as send_task:
+        yield send_task
+
+
+@pytest.fixture
+def camera(access_point):
+    camera = CameraFactory(site=access_point.site)
+    AccessPoint.objects.update(camera=camera)
+    return camera
 
 
 def test_forced_event_opens_incident(post_event, staff_client):
@@ -56,3 +74,25 @@ def test_second_door_sounds_in_same_minute(anonymous_client, site, post_event):
     anonymous_client.get(f"/controller-events?token={token}&kind=forced")
 
     assert Alert.objects.get(location="Pool gate").is_audible
+
+
+def test_incident_names_camera_of_door(camera, post_event):
+    post_event("forced")
+
+    assert Incident.objects.get().camera_id == camera.id
+
+
+def test_snapshot_is_requested(camera, post_event, send_task, capture_events):
+    with capture_events() as events:
+        post_event("forced")
+
+    assert send_task.call_args.args == (
+        "lintel.cameras.tasks.store_incident_snapshot",
+        (events["incident"][0]["id"],),
+    )
+
+
+def test_broker_outage_does_not_fail_event(transactional_db, camera, post_event, send_task):
+    send_task.side_effect = OperationalError
+
+    assert post_event("forced").status_code == 200
