@@ -1,0 +1,13 @@
+/** @type {import('@rtk-query/codegen-openapi').ConfigFile} */
+module.exports = {
+  schemaFile: './server/openapi.yaml',
+  apiFile: './src/api/baseApi.ts',
+  apiImport: 'baseApi',
+  outputFile: './src/api/generated.ts',
+  exportName: 'api',
+  // Socket payloads are components that no HTTP operation references.
+  exportAllSchemas: true,
+  hooks: true,
+  tag: true,
+  mergeReadWriteOnly: true,
+};
