@@ -1,0 +1,14 @@
+import 'react-native-get-random-values';
+import './global.css';
+
+import {AppRegistry} from 'react-native';
+
+import {App} from './App';
+import {name as appName} from './app.json';
+import {createNativeServices} from './src/services/native';
+import {createStore} from './src/store/createStore';
+
+const services = createNativeServices();
+const store = createStore(services);
+
+AppRegistry.registerComponent(appName, () => () => <App services={services} store={store} />);

@@ -1,0 +1,127 @@
+import axios, {type AxiosRequestConfig} from 'axios';
+
+import {REQUEST_TIMEOUT_MS} from '../constants/timing';
+import {isConnectionError, toApiError, type ApiResult} from './errors';
+import type {AccessToken, RefreshTokenRequest} from './generated';
+
+/** The range that contains the server's clock minus the phone's. */
+export interface ClockOffsetBounds {
+  minMs: number;
+  maxMs: number;
+}
+
+export interface ApiRequest extends Pick<AxiosRequestConfig, 'method' | 'responseType' | 'signal'> {
+  url: string;
+  params?: object;
+  headers?: Record<string, string>;
+  body?: unknown;
+}
+
+export interface HttpClientCallbacks {
+  getServerUrl(): string;
+  loadRefreshToken(): Promise<string | null>;
+  onSessionExpired(): void;
+  onReachabilityMeasured(isReachable: boolean): void;
+  onClockOffsetMeasured(bounds: ClockOffsetBounds): void;
+}
+
+export class HttpClient {
+  /** Concurrent requests await the same promise, so only one refresh runs at a time. */
+  private accessToken: Promise<ApiResult<AccessToken>> | null = null;
+
+  constructor(private readonly callbacks: HttpClientCallbacks) {}
+
+  /** Sends `request` with the access token, refreshing it once after a 401. */
+  async sendAuthenticated<Data>(request: ApiRequest): Promise<ApiResult<Data>> {
+    const accessToken = this.getAccessToken();
+    const result = await this.sendWithToken<Data>(request, await accessToken);
+    if (result.error?.status !== 401 || (await accessToken).error) {
+      return result;
+    }
+    if (this.accessToken === accessToken) {
+      this.discardAccessToken();
+    }
+    return this.sendWithToken(request, await this.getAccessToken());
+  }
+
+  async sendAnonymous<Data>({body, ...config}: ApiRequest): Promise<ApiResult<Data>> {
+    const sentAtMs = Date.now();
+    try {
+      const response = await axios.request<Data>({
+        ...config,
+        baseURL: this.callbacks.getServerUrl(),
+        data: body,
+        timeout: REQUEST_TIMEOUT_MS,
+      });
+      this.callbacks.onReachabilityMeasured(true);
+      this.measureClockOffset(response.headers['x-server-time'], sentAtMs);
+      return {data: response.data};
+    } catch (cause) {
+      const error = toApiError(cause);
+      if (isConnectionError(error)) {
+        this.callbacks.onReachabilityMeasured(false);
+      }
+      return {error};
+    }
+  }
+
+  getAccessToken(): Promise<ApiResult<AccessToken>> {
+    if (this.accessToken === null) {
+      const accessToken = this.requestAccessToken().then(result => {
+        // The comparison ignores a refresh that a sign-in or sign-out has superseded.
+        if (result.error && this.accessToken === accessToken) {
+          this.discardAccessToken();
+          if (result.error.status === 401) {
+            this.callbacks.onSessionExpired();
+          }
+        }
+        return result;
+      });
+      this.accessToken = accessToken;
+    }
+    return this.accessToken;
+  }
+
+  setAccessToken(token: string): void {
+    this.accessToken = Promise.resolve({data: {token}});
+  }
+
+  discardAccessToken(): void {
+    this.accessToken = null;
+  }
+
+  private async requestAccessToken(): Promise<ApiResult<AccessToken>> {
+    let refreshToken: string | null;
+    try {
+      refreshToken = await this.callbacks.loadRefreshToken();
+    } catch (cause) {
+      return {error: {status: null, code: 'storage_failed', detail: String(cause)}};
+    }
+    if (refreshToken === null) {
+      return {error: {status: 401, code: 'invalid_token', detail: 'No refreshToken is stored.'}};
+    }
+    const body: RefreshTokenRequest = {refreshToken};
+    return this.sendAnonymous({url: '/auth/refresh', method: 'POST', body});
+  }
+
+  private async sendWithToken<Data>(
+    request: ApiRequest,
+    {data, error}: ApiResult<AccessToken>,
+  ): Promise<ApiResult<Data>> {
+    if (error) {
+      return {error};
+    }
+    const headers = {...request.headers, Authorization: `Bearer ${data.token}`};
+    return this.sendAnonymous({...request, headers});
+  }
+
+  private measureClockOffset(serverTime: unknown, sentAtMs: number): void {
+    if (typeof serverTime === 'string') {
+      const serverMs = Date.parse(serverTime);
+      this.callbacks.onClockOffsetMeasured({
+        minMs: serverMs - Date.now(),
+        maxMs: serverMs - sentAtMs,
+      });
+    }
+  }
+}

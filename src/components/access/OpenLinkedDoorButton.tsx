@@ -1,0 +1,3 @@
+export function OpenLinkedDoorButton(_props: {needsParking: boolean}): null {
+  return null;
+}

@@ -1,0 +1,62 @@
+import type {PropsWithChildren, ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import Modal from 'react-native-modal';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {CONTENT_WIDTH_CLASSES, type Tone} from '../../constants/theme';
+import {ThemeScope, useTheme} from '../../providers/ThemeProvider';
+import {AppText} from './AppText';
+import type {IconName} from './Icon';
+import {IconButton} from './IconButton';
+import {IconCircle} from './IconCircle';
+
+export interface BottomSheetProps extends PropsWithChildren {
+  title: string;
+  icon: IconName;
+  tone?: Tone;
+  onClose(): void;
+}
+
+/** Visible while it is mounted. */
+export function BottomSheet({
+  title,
+  icon,
+  tone,
+  onClose,
+  children,
+}: BottomSheetProps): ReactElement {
+  const {t} = useTranslation();
+  const {scheme} = useTheme();
+  const {top, bottom} = useSafeAreaInsets();
+  return (
+    <Modal
+      isVisible
+      statusBarTranslucent
+      animationInTiming={200}
+      backdropOpacity={0.5}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      style={[styles.modal, {paddingTop: top}]}>
+      <KeyboardAvoidingView behavior="padding" className={`shrink ${CONTENT_WIDTH_CLASSES}`}>
+        <ThemeScope scheme={scheme} className="shrink rounded-t-sheet bg-card">
+          <View className="flex-row items-center gap-3 pb-2 pl-4 pr-1 pt-3">
+            <IconCircle icon={icon} tone={tone} />
+            <AppText role="heading" variant="title" className="flex-1" maxFontSizeMultiplier={1.4}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={{marginBottom: bottom}}
+            contentContainerClassName="gap-3 px-4 pb-4">
+            {children}
+          </ScrollView>
+        </ThemeScope>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({modal: {margin: 0, justifyContent: 'flex-end'}});

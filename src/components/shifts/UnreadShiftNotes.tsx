@@ -1,0 +1,3 @@
+export function UnreadShiftNotes(): null {
+  return null;
+}

@@ -1,0 +1,52 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {useListAccessEventsQuery, type AccessEvent, type Visit} from '../../api/generated';
+import {useSiteToday} from '../../hooks/useClock';
+import {formatInstant} from '../../utils/siteTime';
+import {joinDetails} from '../../utils/text';
+import {SectionTitle} from '../common/SectionTitle';
+import {TintedRow} from '../common/TintedRow';
+
+/** The rows come from the visit, so they show offline. Its access events add the door and user. */
+export function VisitTimeline({visit}: {visit: Visit}): ReactElement {
+  const {t} = useTranslation();
+  const today = useSiteToday();
+  const {data} = useListAccessEventsQuery({visitId: visit.id}, {refetchOnMountOrArgChange: true});
+
+  function describeEvent(kind: AccessEvent['kind']): string {
+    const event = data?.results.find(result => result.kind === kind);
+    return joinDetails(event?.accessPointName, event?.actorName);
+  }
+
+  return (
+    <View className="gap-2">
+      <SectionTitle title={t('visits.timeline.title')} />
+      {visit.leftAt !== null && (
+        <TintedRow
+          icon="logout"
+          tone="secondary"
+          title={t('visits.timeline.left')}
+          detail={describeEvent('visitor_exit')}
+          time={formatInstant(visit.leftAt, today)}
+        />
+      )}
+      {visit.enteredAt !== null && (
+        <TintedRow
+          icon="login"
+          tone="success"
+          title={t('visits.timeline.entered')}
+          detail={describeEvent('visitor_entry')}
+          time={formatInstant(visit.enteredAt, today)}
+        />
+      )}
+      <TintedRow
+        icon="account-plus-outline"
+        title={t('visits.timeline.registered')}
+        detail={visit.createdBy === null ? t('visits.timeline.byResident') : visit.createdByName}
+        time={formatInstant(visit.registeredAt, today)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
+
+import type {Visit} from '../../api/generated';
+import {useSiteToday} from '../../hooks/useClock';
+import {units} from '../../store/collections/units';
+import {useAppSelector} from '../../store/hooks';
+import {formatDayAndTime, formatTime} from '../../utils/siteTime';
+import {joinDetails} from '../../utils/text';
+import {getUnitContactName} from '../../utils/unitSearch';
+import {Card} from '../common/Card';
+import {Notice} from '../common/Notice';
+import {SummaryRow} from '../common/SummaryRow';
+import {CallResidentButton} from '../units/CallResidentButton';
+
+export function VisitUnitCard({visit}: {visit: Visit}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const today = useSiteToday();
+  const unit = useAppSelector(units.selectRowsById)[visit.unitId];
+  const callableResidents = unit?.residents.filter(({phone}) => phone !== '') ?? [];
+  const resident =
+    callableResidents.find(({name}) => name === unit?.contactName) ?? callableResidents[0];
+  const schedule = `${formatDayAndTime(visit.startAt, today)}–${formatTime(visit.endAt, today.timezone)}`;
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-2">
+        <Pressable
+          role="button"
+          className="min-h-12 flex-1 justify-center active:opacity-70"
+          onPress={() => navigation.navigate('Unit', {unitId: visit.unitId})}>
+          <SummaryRow
+            icon="home-outline"
+            title={t('common.unit', {label: visit.unitLabel})}
+            detail={joinDetails(resident?.name ?? (unit && getUnitContactName(unit)), schedule)}
+          />
+        </Pressable>
+        {resident && <CallResidentButton resident={resident} />}
+      </View>
+      {unit?.instructions ? (
+        <Notice tone="info" icon="information-outline" message={unit.instructions} />
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,1 @@
+export const offline = {notSent: 'Not sent yet'};

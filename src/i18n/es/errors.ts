@@ -1,0 +1,17 @@
+export const errors = {
+  offline: 'Necesita conexión',
+  unreachable: 'No se puede contactar al servidor. Revisa la conexión.',
+  timeout: 'El servidor tardó demasiado en responder.',
+  invalid_credentials: 'Correo o contraseña incorrectos.',
+  account_disabled: 'Esta cuenta está desactivada. Consulta a la administración.',
+  invalid_token: 'Tu sesión terminó. Inicia sesión de nuevo.',
+  throttled: 'Demasiados intentos. Espera unos minutos y vuelve a intentarlo.',
+  site_not_configured: 'La administración debe terminar de configurar este edificio.',
+  permission_denied: 'Solo la administración puede hacer esto.',
+  not_found: 'El servidor no tiene este elemento.',
+  invalid_transition: 'Otra persona ya lo cambió. Revisa su estado actual.',
+  validation_failed: 'Algunos datos no fueron aceptados.',
+  body_too_large: 'Es demasiado grande para enviarlo.',
+  storage_failed: 'El almacenamiento del teléfono no está disponible. Libera espacio y reintenta.',
+  unknown: 'Algo salió mal. Vuelve a intentarlo.',
+};

@@ -1,0 +1,3 @@
+export function AccessEventDetailScreen(): null {
+  return null;
+}

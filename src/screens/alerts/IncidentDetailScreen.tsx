@@ -1,0 +1,3 @@
+export function IncidentDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NewIncidentScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CallDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CameraPlayerScreen(): null {
+  return null;
+}

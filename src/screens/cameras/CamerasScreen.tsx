@@ -1,0 +1,3 @@
+export function CamerasScreen(): null {
+  return null;
+}

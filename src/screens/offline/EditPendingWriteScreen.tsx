@@ -1,0 +1,3 @@
+export function EditPendingWriteScreen(): null {
+  return null;
+}

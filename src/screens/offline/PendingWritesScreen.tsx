@@ -1,0 +1,3 @@
+export function PendingWritesScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NewPackageScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PackageDetailScreen(): null {
+  return null;
+}

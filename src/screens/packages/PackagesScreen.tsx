@@ -1,0 +1,3 @@
+export function PackagesScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ParkingScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UnitScreen(): null {
+  return null;
+}

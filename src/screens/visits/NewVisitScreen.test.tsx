@@ -1,0 +1,126 @@
+import {screen} from '@testing-library/react-native';
+
+import {buildErrorReply} from '../../../test/InMemoryServer';
+import {fillField, pressButton, pressControl, renderApp} from '../../../test/renderApp';
+import {disconnectServer} from '../../../test/startStore';
+
+async function renderFilledForm() {
+  const app = await renderApp();
+  await pressButton('New visit');
+  await fillField('Name', 'Tomás Silva');
+  await fillField('Unit or resident', '1204');
+  return app;
+}
+
+async function requestParking(plate = 'GHXW21') {
+  await pressControl('switch', 'Needs parking');
+  await fillField('Licence plate', plate);
+}
+
+it('defaults to two hours from now', async () => {
+  const {server} = await renderFilledForm();
+
+  await pressButton('Save');
+
+  expect(server.listBodies('POST /visits')).toMatchObject([
+    {startAt: '2027-03-01T15:00:00.000Z', endAt: '2027-03-01T17:00:00.000Z'},
+  ]);
+});
+
+it('requires a name', async () => {
+  await renderFilledForm();
+  await fillField('Name', '  ');
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter the visitor’s name.');
+});
+
+it('requires a valid plate for parking', async () => {
+  await renderFilledForm();
+  await requestParking('A-1');
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter 4 to 10 letters and digits.');
+});
+
+it.each([
+  ['2027-03-01T12:00', 'The end must be after the start.'],
+  ['2027-03-02T12:01', 'A visit can last 24 hours at most.'],
+])('rejects the end time %s', async (endTime, expectedMessage) => {
+  await renderFilledForm();
+
+  await pressButton(/^Until/);
+  await fillField('Date and time', endTime);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+});
+
+it('does not offer entry for a visit that starts later', async () => {
+  await renderFilledForm();
+
+  await pressButton(/^From/);
+  await fillField('Date and time', '2027-03-01T18:00');
+
+  expect(screen.queryByRole('button', {name: 'Save and mark entry'})).toBeNull();
+});
+
+it.each([
+  ['no_space', 'No free space'],
+  ['time_mismatch', 'Times do not fit'],
+  ['unconfirmed', 'Could not confirm parking'],
+])('warns about %s', async (parkingIssue, expectedTitle) => {
+  const {server} = await renderFilledForm();
+  server.setReply('POST /visits', buildErrorReply(409, 'parking_conflict', {parkingIssue}));
+  await requestParking();
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('heading', {name: expectedTitle})).toBeOnTheScreen();
+});
+
+it('repeats the same visit with the accepted parking issue', async () => {
+  const {server} = await renderFilledForm();
+  server.setReply(
+    'POST /visits',
+    buildErrorReply(409, 'parking_conflict', {parkingIssue: 'no_space'}),
+  );
+  await requestParking();
+  await pressButton('Save');
+
+  await pressButton('Save without parking');
+
+  const [firstBody, secondBody] = server.listBodies('POST /visits');
+  expect(secondBody).toMatchObject({id: firstBody?.id, acceptedParkingIssue: 'no_space'});
+});
+
+it('shows parking as unconfirmed for a visit saved offline', async () => {
+  await disconnectServer(await renderFilledForm());
+  await requestParking();
+
+  await pressButton('Save');
+  await pressButton('Save without parking');
+
+  expect(screen.getByText('Unconfirmed')).toBeOnTheScreen();
+});
+
+it('shows an error beside the field that the server rejected', async () => {
+  const {server} = await renderFilledForm();
+  server.setReply(
+    'POST /visits',
+    buildErrorReply(400, 'validation_failed', {fields: {unitId: ['Invalid.']}}),
+  );
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Check this field.');
+});
+
+it('asks before discarding typed input', async () => {
+  await renderFilledForm();
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', {name: 'Discard what you typed?'})).toBeOnTheScreen();
+});

@@ -1,0 +1,44 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {v4 as generateUuid} from 'uuid';
+
+import {VisitForm, type SaveError, type SaveOptions} from '../../components/visits/VisitForm';
+import {useMarkMovement} from '../../hooks/useMarkMovement';
+import {useAppDispatch} from '../../store/hooks';
+import {submitNewVisit} from '../../store/queue/visitWrites';
+import {getServerTimeMs} from '../../store/sessionThunks';
+import type {ScreenProps} from '../../types/routes';
+import {buildEmptyVisitForm, type VisitFormValues} from '../../utils/visitForm';
+
+export function NewVisitScreen({navigation}: ScreenProps<'NewVisit'>): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const markMovement = useMarkMovement();
+  // Every attempt of this form sends the same id, so a lost response cannot duplicate the visit.
+  const [id] = useState(() => generateUuid());
+  const [initialValues] = useState(() => buildEmptyVisitForm(dispatch(getServerTimeMs())));
+
+  async function saveVisit(
+    values: VisitFormValues,
+    {marksEntry, acceptedParkingIssue}: SaveOptions,
+  ): Promise<SaveError> {
+    const {error} = await dispatch(submitNewVisit({id, ...values, acceptedParkingIssue}));
+    if (error) {
+      return error;
+    }
+    if (marksEntry) {
+      await markMovement({id, visitorName: values.visitorName}, 'entry');
+    }
+    navigation.replace('VisitDetail', {visitId: id});
+  }
+
+  return (
+    <VisitForm
+      title={t('visits.new')}
+      initialValues={initialValues}
+      canMarkEntry
+      canReschedule
+      onSave={saveVisit}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function ScanPassScreen(): null {
+  return null;
+}

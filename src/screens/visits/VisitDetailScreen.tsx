@@ -1,0 +1,60 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {OpenLinkedDoorButton} from '../../components/access/OpenLinkedDoorButton';
+import {Button} from '../../components/common/Button';
+import {IconButton} from '../../components/common/IconButton';
+import {QueryFallback} from '../../components/common/QueryFallback';
+import {Screen} from '../../components/common/Screen';
+import {DeleteVisitButton} from '../../components/visits/DeleteVisitButton';
+import {VisitorCard} from '../../components/visits/VisitorCard';
+import {VisitParkingCard} from '../../components/visits/VisitParkingCard';
+import {VisitTimeline} from '../../components/visits/VisitTimeline';
+import {VisitUnitCard} from '../../components/visits/VisitUnitCard';
+import {useMarkMovement} from '../../hooks/useMarkMovement';
+import {useVisit} from '../../hooks/useVisit';
+import type {ScreenProps} from '../../types/routes';
+import {getNextMovement, MOVEMENT_ICONS} from '../../utils/visitState';
+
+export function VisitDetailScreen({navigation, route}: ScreenProps<'VisitDetail'>): ReactElement {
+  const {t} = useTranslation();
+  const markMovement = useMarkMovement();
+  const {visit, error, refetch} = useVisit(route.params.visitId);
+  if (!visit) {
+    return (
+      <Screen title={t('visits.detailTitle')}>
+        <QueryFallback error={error} onRetry={refetch} />
+      </Screen>
+    );
+  }
+
+  const movement = getNextMovement(visit);
+  const editButton = visit.state !== 'cancelled' && (
+    <IconButton
+      icon="pencil-outline"
+      label={t('visits.edit')}
+      onPress={() => navigation.navigate('EditVisit', {visit})}
+    />
+  );
+  const footer = movement && (
+    <>
+      <Button
+        icon={MOVEMENT_ICONS[movement]}
+        label={t(`visits.${movement}.action`)}
+        onPress={() => markMovement(visit, movement)}
+      />
+      <OpenLinkedDoorButton needsParking={visit.needsParking} />
+    </>
+  );
+
+  return (
+    <Screen title={t('visits.detailTitle')} headerAction={editButton} footer={footer}>
+      <VisitorCard visit={visit} />
+      <VisitUnitCard visit={visit} />
+      {visit.needsParking && <VisitParkingCard visit={visit} />}
+      {/* The key refetches the timeline's events whenever the server changes the visit. */}
+      <VisitTimeline key={visit.updatedAt} visit={visit} />
+      {visit.state === 'expected' && <DeleteVisitButton visit={visit} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import type {CallMedia} from '../CallMedia';
+
+export function createCallMedia(): CallMedia {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {DeviceSettings} from '../DeviceSettings';
+
+export function createDeviceSettings(): DeviceSettings {
+  return {};
+}

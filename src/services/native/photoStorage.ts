@@ -1,0 +1,5 @@
+import type {PhotoStorage} from '../PhotoStorage';
+
+export function createPhotoStorage(): PhotoStorage {
+  return {};
+}

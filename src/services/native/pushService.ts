@@ -1,0 +1,5 @@
+import type {PushService} from '../PushService';
+
+export function createPushService(): PushService {
+  return {};
+}

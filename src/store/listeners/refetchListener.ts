@@ -1,0 +1,41 @@
+import {AppState} from 'react-native';
+
+import {addTagTypes, api} from '../../api/generated';
+import {selectConnectionStatus} from '../slices/connectionSlice';
+import type {SiteContext} from '../types';
+
+/** Refetches the subscribed queries and the profile whenever socket events may have been missed. */
+export function startRefetchListener({
+  dispatch,
+  signal,
+  socket,
+  startListening,
+}: SiteContext): void {
+  function refetchProfile(): void {
+    dispatch(api.util.prefetch('getProfile', undefined, {force: true}));
+  }
+
+  function refetchAll(): void {
+    dispatch(api.util.invalidateTags(addTagTypes.filter(tag => tag !== 'auth')));
+    refetchProfile();
+  }
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectConnectionStatus(state) === 'live' && selectConnectionStatus(previousState) !== 'live',
+    effect: refetchAll,
+  });
+
+  socket.on('connect_error', error => {
+    if (error.message === 'site_not_configured') {
+      refetchProfile();
+    }
+  });
+
+  const appStateSubscription = AppState.addEventListener('change', appState => {
+    if (appState === 'active') {
+      refetchAll();
+    }
+  });
+  signal.addEventListener('abort', () => appStateSubscription.remove());
+}

@@ -1,0 +1,36 @@
+import {v4 as generateUuid} from 'uuid';
+
+import type {NewVisitRequest, Visit} from '../../api/generated';
+import type {Movement} from '../../utils/visitState';
+import type {AppThunk} from '../types';
+import {submitWrite, type SubmitResult} from './submitWrite';
+import {getWriteOrigin} from './writeOrigin';
+
+export function submitNewVisit(
+  request: NewVisitRequest & {id: string},
+): AppThunk<Promise<SubmitResult>> {
+  return dispatch =>
+    dispatch(
+      submitWrite({
+        kind: 'createVisit',
+        subjectId: request.id,
+        subjectName: request.visitorName,
+        body: {...dispatch(getWriteOrigin()), ...request},
+      }),
+    );
+}
+
+export function submitMovement(
+  visit: Pick<Visit, 'id' | 'visitorName'>,
+  movement: Movement,
+): AppThunk<Promise<SubmitResult>> {
+  return dispatch =>
+    dispatch(
+      submitWrite({
+        kind: movement === 'entry' ? 'markEntry' : 'markExit',
+        subjectId: visit.id,
+        subjectName: visit.visitorName,
+        body: {...dispatch(getWriteOrigin()), eventId: generateUuid()},
+      }),
+    );
+}

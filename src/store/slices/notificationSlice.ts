@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const notificationSlice = createSlice({
+  name: 'notification',
+  initialState: {},
+  reducers: {},
+});

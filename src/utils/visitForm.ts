@@ -1,0 +1,66 @@
+import type {TFunction} from 'i18next';
+import * as yup from 'yup';
+
+import type {Visit} from '../api/generated';
+import {HOUR_MS} from '../constants/timing';
+import {isValidPlate, MAX_PLATE_LENGTH, MIN_PLATE_LENGTH} from './plate';
+import {floorToMinute, toTimestamp} from './siteTime';
+
+const DEFAULT_DURATION_MS = 2 * HOUR_MS;
+const MAX_VISIT_DURATION_MS = 24 * HOUR_MS;
+
+export type VisitFormValues = Pick<
+  Visit,
+  'visitorName' | 'document' | 'unitId' | 'reason' | 'startAt' | 'endAt' | 'needsParking' | 'plate'
+>;
+
+export function buildEmptyVisitForm(nowMs: number): VisitFormValues {
+  const startMs = floorToMinute(nowMs);
+  return {
+    visitorName: '',
+    document: '',
+    unitId: '',
+    reason: '',
+    startAt: toTimestamp(startMs),
+    endAt: toTimestamp(startMs + DEFAULT_DURATION_MS),
+    needsParking: false,
+    plate: '',
+  };
+}
+
+/** Returns the form's fields of `values`, trimmed, and without a plate unless parking is on. */
+export function normalizeVisitForm(values: VisitFormValues): VisitFormValues {
+  return {
+    visitorName: values.visitorName.trim(),
+    document: values.document.trim(),
+    unitId: values.unitId,
+    reason: values.reason.trim(),
+    startAt: values.startAt,
+    endAt: values.endAt,
+    needsParking: values.needsParking,
+    plate: values.needsParking ? values.plate.trim() : '',
+  };
+}
+
+export function getDurationMs({startAt, endAt}: Pick<Visit, 'startAt' | 'endAt'>): number {
+  return Date.parse(endAt) - Date.parse(startAt);
+}
+
+export function buildVisitSchema(t: TFunction): yup.AnyObjectSchema {
+  const plateMessage = t('visitForm.errors.plate', {min: MIN_PLATE_LENGTH, max: MAX_PLATE_LENGTH});
+  return yup.object({
+    visitorName: yup.string().trim().required(t('visitForm.errors.name')),
+    unitId: yup.string().required(t('unitField.required')),
+    endAt: yup
+      .string()
+      .test('after-start', t('visitForm.errors.endBeforeStart'), (_, {parent}) => {
+        return getDurationMs(parent) > 0;
+      })
+      .test('max-duration', t('visitForm.errors.tooLong'), (_, {parent}) => {
+        return getDurationMs(parent) <= MAX_VISIT_DURATION_MS;
+      }),
+    plate: yup.string().test('plate', plateMessage, (plate, {parent}) => {
+      return !parent.needsParking || isValidPlate(plate ?? '');
+    }),
+  });
+}

@@ -1,0 +1,3 @@
+export function FakeBarcodeScanner(): null {
+  return null;
+}

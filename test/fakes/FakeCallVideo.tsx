@@ -1,0 +1,3 @@
+export function FakeCallVideo(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FakePhotoCamera(): null {
+  return null;
+}

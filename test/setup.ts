@@ -1,0 +1,25 @@
+import {i18n} from '../src/i18n';
+import {storage} from '../src/store/storage';
+import {NOW} from './factories';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('socket.io-client', () => ({io: jest.fn()}));
+
+beforeEach(async () => {
+  jest.useFakeTimers({now: new Date(NOW)});
+  await storage.clear();
+  await i18n.changeLanguage('en');
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+});
