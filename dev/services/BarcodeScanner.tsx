@@ -1,0 +1,3 @@
+export function BarcodeScanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CallVideo(): null {
+  return null;
+}

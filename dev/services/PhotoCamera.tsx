@@ -1,0 +1,3 @@
+export function PhotoCamera(): null {
+  return null;
+}

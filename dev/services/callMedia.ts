@@ -1,0 +1,5 @@
+import type {CallMedia} from '../../src/services/CallMedia';
+
+export function createCallMedia(): CallMedia {
+  return {};
+}

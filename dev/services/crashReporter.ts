@@ -1,0 +1,5 @@
+import type {CrashReporter} from '../../src/services/CrashReporter';
+
+export function createCrashReporter(): CrashReporter {
+  return {};
+}

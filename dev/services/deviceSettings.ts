@@ -1,0 +1,5 @@
+import type {DeviceSettings} from '../../src/services/DeviceSettings';
+
+export function createDeviceSettings(): DeviceSettings {
+  return {};
+}

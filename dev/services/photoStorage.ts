@@ -1,0 +1,5 @@
+import type {PhotoStorage} from '../../src/services/PhotoStorage';
+
+export function createPhotoStorage(): PhotoStorage {
+  return {};
+}

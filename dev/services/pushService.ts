@@ -1,0 +1,5 @@
+import type {PushService} from '../../src/services/PushService';
+
+export function createPushService(): PushService {
+  return {};
+}
