@@ -8,7 +8,11 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from lintel.core.errors import BodyTooLargeError
-from lintel.core.image_responses import FirstRendererNegotiation, build_image_response
+from lintel.core.image_responses import (
+    IMAGE_RESPONSES,
+    FirstRendererNegotiation,
+    build_image_response,
+)
 from lintel.core.serializers import ErrorBodySerializer
 from lintel.packages.filters import PackageFilter
 from lintel.packages.images import MAX_UPLOAD_BYTES
@@ -23,8 +27,6 @@ from lintel.packages.serializers import (
 )
 from lintel.packages.services import HandOver, hand_over_package, receive_package
 from lintel.sites.viewsets import SiteScopedViewSet
-
-IMAGE_RESPONSES = {(200, "image/jpeg"): OpenApiTypes.BINARY}
 
 
 class PackageViewSet(SiteScopedViewSet[Package]):
