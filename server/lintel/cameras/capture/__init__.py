@@ -62,7 +62,8 @@ def open_rtsp(camera: Camera) -> av.container.InputContainer:
 
 
 def decode_first_frame(container: av.container.InputContainer, deadline: float) -> av.VideoFrame:
-    if not container.streams.video:
+    # `cctx` is None for a codec that FFmpeg cannot decode.
+    if not container.streams.video or container.streams.video[0].cctx is None:
         raise CameraError(CameraFailure.NO_VIDEO)
     stream = container.streams.video[0]
     stream.cctx.options = {"max_pixels": str(MAX_FRAME_PIXELS)}

@@ -96,6 +96,12 @@ def test_segment_over_size_limit_has_no_video(camera, monkeypatch):
     assert get_failure(camera) == "no_video"
 
 
+def test_frame_over_pixel_limit_has_no_video(camera, monkeypatch):
+    monkeypatch.setattr("lintel.cameras.capture.MAX_FRAME_PIXELS", 1000)
+
+    assert get_failure(camera) == "no_video"
+
+
 def test_request_count_is_limited(camera, hls_server):
     paths = [f"/{index}.m3u8" for index in range(100)]
     hls_server.files |= dict.fromkeys(paths, hls_server.files["/index.m3u8"])

@@ -63,6 +63,12 @@ async def test_control_page_takes_camera_offline(simulator, camera_id):
     assert "Lintel shows it as offline" in await response.text()
 
 
+async def test_still_is_jpeg(simulator, camera_id):
+    response = await simulator.get(f"/cameras/{camera_id}/still.jpg")
+
+    assert (await response.read())[:2] == b"\xff\xd8"
+
+
 async def test_playlist_allows_any_origin(simulator, camera_id):
     response = await simulator.get(f"/cameras/{camera_id}/index.m3u8")
 
