@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
-import {Pressable, Switch, View} from 'react-native';
+import {Pressable, View} from 'react-native';
 
-import {useTheme} from '../../providers/ThemeProvider';
 import {AppText} from './AppText';
 
 interface ToggleProps {
@@ -12,7 +11,6 @@ interface ToggleProps {
 
 /** A labelled switch whose whole row is the touch target. */
 export function Toggle({label, value, onChange}: ToggleProps): ReactElement {
-  const {colors} = useTheme();
   return (
     <Pressable
       role="switch"
@@ -23,12 +21,9 @@ export function Toggle({label, value, onChange}: ToggleProps): ReactElement {
       <AppText variant="strong" className="flex-1">
         {label}
       </AppText>
-      <View aria-hidden className="pointer-events-none">
-        <Switch
-          value={value}
-          trackColor={{false: colors.muted, true: colors.primary}}
-          thumbColor={colors['on-primary']}
-        />
+      <View
+        className={`w-12 rounded-full p-1 ${value ? 'items-end bg-primary' : 'items-start bg-muted'}`}>
+        <View className="h-5 w-5 rounded-full bg-on-primary" />
       </View>
     </Pressable>
   );
