@@ -3484,8 +3484,14 @@ components:
           type: integer
         doors:
           type: integer
+        cameras:
+          type: integer
+        intercoms:
+          type: integer
       required:
+      - cameras
       - doors
+      - intercoms
       - parkingSpaces
       - units
     StaffUser:

@@ -1151,6 +1151,8 @@ export type SiteSetup = {
   units: number;
   parkingSpaces: number;
   doors: number;
+  cameras: number;
+  intercoms: number;
 };
 export type Resident = {
   id: string;

@@ -2,10 +2,20 @@ from collections.abc import Callable
 from functools import wraps
 from typing import Any
 
-from django.http import HttpRequest, HttpResponseBase
+from django.contrib.auth.views import PasswordChangeView
+from django.http import HttpRequest, HttpResponse, HttpResponseBase
+from django.shortcuts import redirect
 from django.template.response import TemplateResponse
+from django.urls import URLPattern, path, reverse
 from django.utils import timezone
+from django.utils.translation import gettext_lazy as _
+from django.views.i18n import set_language
+from unfold.forms import AuthenticationForm
 from unfold.sites import UnfoldAdminSite
+
+from lintel.accounts.password_forms import PasswordChangeForm
+from lintel.console.home import handle_finish_setup, render_home
+from lintel.sites.admin_base.roles import is_site_administrator
 
 View = Callable[..., HttpResponseBase]
 
@@ -24,6 +34,39 @@ def use_site_timezone(view: View) -> View:
     return run_view
 
 
+class ConsoleLoginForm(AuthenticationForm):
+    error_messages = {
+        **AuthenticationForm.error_messages,
+        "invalid_login": _(
+            "Wrong email or password. This console is for administrators; desk staff use the app."
+        ),
+    }
+
+
 class ConsoleSite(UnfoldAdminSite):
+    login_form = ConsoleLoginForm
+
     def admin_view(self, view: View, cacheable: bool = False) -> Any:
         return super().admin_view(use_site_timezone(view), cacheable)
+
+    def extra_urls(self) -> list[URLPattern]:
+        return [
+            path("finish-setup/", self.admin_view(handle_finish_setup), name="finish_setup"),
+            path("language/", set_language, name="set_language"),
+        ]
+
+    def index(self, request: HttpRequest, extra_context: Any = None) -> HttpResponse:
+        if not is_site_administrator(request):
+            return redirect("admin:sites_site_changelist")
+        return render_home(request, self.each_context(request))
+
+    def app_index(self, request: HttpRequest, app_label: str) -> HttpResponse:
+        return redirect("admin:index")
+
+    def password_change(self, request: HttpRequest, extra_context: Any = None) -> HttpResponseBase:
+        view = PasswordChangeView.as_view(
+            form_class=PasswordChangeForm,
+            success_url=reverse("admin:password_change_done"),
+            extra_context=self.each_context(request),
+        )
+        return view(request)

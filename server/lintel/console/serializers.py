@@ -7,3 +7,5 @@ class SiteSetupSerializer(serializers.Serializer[Any]):
     units = serializers.IntegerField()
     parking_spaces = serializers.IntegerField()
     doors = serializers.IntegerField()
+    cameras = serializers.IntegerField()
+    intercoms = serializers.IntegerField()

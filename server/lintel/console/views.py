@@ -9,6 +9,7 @@ from rest_framework.views import APIView
 from lintel.accounts.models import StaffUser
 from lintel.console.serializers import SiteSetupSerializer
 from lintel.console.setup import count_site_resources
+from lintel.core.serializers import serialize_row
 from lintel.sites.permissions import get_request_user
 
 
@@ -20,4 +21,4 @@ class SiteSetupView(APIView):
             raise NotFound
         if user.role != StaffUser.Role.ADMIN:
             raise PermissionDenied(f"Expected role 'admin', got '{user.role}'.")
-        return Response(count_site_resources(user.get_site()))
+        return Response(serialize_row(SiteSetupSerializer, count_site_resources(user.get_site())))

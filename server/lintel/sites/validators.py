@@ -2,7 +2,9 @@ import ipaddress
 import zoneinfo
 
 from django.core.exceptions import ValidationError
-from django.utils.translation import gettext as _
+from django.utils.translation import gettext_lazy as _
+
+INVALID_NETWORK_MESSAGE = _("“%(network)s” is not a network. Use a range such as 192.168.10.0/24.")
 
 
 def validate_timezone(name: str) -> None:
@@ -17,7 +19,4 @@ def validate_network(network: str) -> None:
     try:
         ipaddress.ip_network(network)
     except ValueError as error:
-        raise ValidationError(
-            _("“%(network)s” is not a network. Use a range such as 192.168.10.0/24."),
-            params={"network": network},
-        ) from error
+        raise ValidationError(INVALID_NETWORK_MESSAGE, params={"network": network}) from error

@@ -1,7 +1,7 @@
 from lintel.accounts.tests.factories import StaffUserFactory
 from tests.support.accounts import create_client
 
-COVERED_ROUTES = {"sites-setup"}
+COVERED_ROUTES = {"sites-setup", "console-redirect"}
 
 
 def test_setup_of_other_site_is_not_found(site):

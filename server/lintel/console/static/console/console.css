@@ -39,6 +39,7 @@
 
 .console-count {
   font-size: 1.875rem;
+  line-height: 1.25;
 }
 
 .console-counts,
@@ -58,7 +59,7 @@
 }
 
 .console-note {
-  margin-top: 0.5rem;
+  margin-top: 0.75rem;
 }
 
 .console-link {
@@ -77,23 +78,6 @@
   display: flex;
   flex-wrap: wrap;
   gap: 0.75rem;
-}
-
-.console-file {
-  border: 1px dashed var(--color-base-400);
-  border-radius: var(--border-radius);
-  cursor: pointer;
-  padding: 1.25rem;
-}
-
-.console-file::file-selector-button {
-  background: var(--console-tint);
-  border-radius: var(--border-radius);
-  color: var(--console-accent);
-  cursor: pointer;
-  font-weight: 500;
-  margin-right: 1rem;
-  padding: 0.5rem 0.75rem;
 }
 
 .console-row {
@@ -147,4 +131,10 @@
 .console-image {
   border-radius: var(--border-radius);
   max-height: 20rem;
+}
+
+.console-empty {
+  align-items: center;
+  gap: 1rem;
+  padding: 3rem 0;
 }

@@ -1,0 +1,75 @@
+import zoneinfo
+from functools import cache
+from typing import Any
+
+from django import forms
+from django.utils.translation import gettext_lazy as _
+from unfold.widgets import (
+    UnfoldAdminEmailInputWidget,
+    UnfoldAdminSelect2Widget,
+    UnfoldAdminTextInputWidget,
+)
+
+from lintel.accounts.models import StaffUser, StaffUserManager
+from lintel.console import services
+from lintel.sites.models import Site
+from lintel.sites.validators import INVALID_NETWORK_MESSAGE
+
+
+class SiteForm(forms.ModelForm[Site]):
+    class Meta:
+        model = Site
+        fields = ("name", "timezone", "language", "device_networks")
+        widgets = {
+            "timezone": UnfoldAdminSelect2Widget,
+            "device_networks": UnfoldAdminTextInputWidget,
+        }
+        error_messages = {"device_networks": {"item_invalid": INVALID_NETWORK_MESSAGE}}
+        help_texts = {
+            "timezone": _("The app, this console and exports show times in this zone."),
+            "device_networks": _(
+                "Lintel connects to devices only in these ranges, such as 192.168.10.0/24. "
+                "The platform operator sets them, separated by commas."
+            ),
+            "retention_days": _(
+                "Older names, ID documents, plates, notes and photos are erased from the logs "
+                "every day. This cannot be undone."
+            ),
+        }
+
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        self.fields["timezone"].widget.choices = [("", ""), *list_timezone_choices()]
+
+
+class NewSiteForm(SiteForm):
+    administrator_email = forms.EmailField(
+        label=_("Administrator's email"),
+        help_text=_("They get a link to set their password."),
+        max_length=254,
+        widget=UnfoldAdminEmailInputWidget,
+    )
+    administrator_name = forms.CharField(
+        label=_("Administrator's name"),
+        required=False,
+        max_length=120,
+        widget=UnfoldAdminTextInputWidget,
+    )
+
+    def clean_administrator_email(self) -> str:
+        email = StaffUserManager.normalize_email(self.cleaned_data["administrator_email"])
+        if StaffUser.objects.filter(email=email).exists():
+            raise forms.ValidationError(_("An account with this email already exists."))
+        return email
+
+    def create_site(self) -> StaffUser:
+        return services.create_site(
+            self.instance,
+            administrator_email=self.cleaned_data["administrator_email"],
+            administrator_name=self.cleaned_data["administrator_name"],
+        )
+
+
+@cache
+def list_timezone_choices() -> list[tuple[str, str]]:
+    return [(name, name.replace("_", " ")) for name in sorted(zoneinfo.available_timezones())]

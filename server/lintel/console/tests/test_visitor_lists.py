@@ -1,0 +1,40 @@
+from lintel.console.tests.pages import get_form_errors
+from lintel.visits.models import DenyListEntry, RecurringAuthorization
+
+
+def add_authorization(client, unit, **overrides):
+    values = {
+        "visitor_name": "Rosa Vidal",
+        "unit": unit.id,
+        "weekdays": [2, 5],
+        "valid_from": "2027-03-01",
+    }
+    return client.post("/console/visits/recurringauthorization/add/", {**values, **overrides})
+
+
+def add_deny_list_entry(client, **values):
+    return client.post("/console/visits/denylistentry/add/", {"reason": "Theft", **values})
+
+
+def test_authorization_stores_selected_weekdays(unit, console_client):
+    add_authorization(console_client, unit)
+
+    assert RecurringAuthorization.objects.get().weekdays == [2, 5]
+
+
+def test_authorization_rejects_reversed_dates(unit, console_client):
+    response = add_authorization(console_client, unit, valid_until="2027-02-28")
+
+    assert get_form_errors(response)["__all__"] == ["The last day cannot be before the first day."]
+
+
+def test_deny_list_entry_belongs_to_site_of_administrator(site, console_client):
+    add_deny_list_entry(console_client, plate="AB-12 CD")
+
+    assert DenyListEntry.objects.get().site == site
+
+
+def test_deny_list_entry_requires_identifier(console_client):
+    errors = get_form_errors(add_deny_list_entry(console_client))
+
+    assert errors["__all__"] == ["Enter a name, an ID document or a licence plate."]

@@ -1,0 +1,1 @@
+"""Import of units and residents from a CSV or XLSX file."""
