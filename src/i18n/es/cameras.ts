@@ -1,1 +1,13 @@
-export const cameras = {};
+export const cameras = {
+  live: 'En vivo',
+  reconnecting: 'Reconectando',
+  offline: 'Cámara sin señal',
+  seconds: '{{count}} s',
+  thumbnailAge: 'Hace {{age}}',
+  reconnect: 'Reconectar',
+  rotate: 'Girar la pantalla',
+  emptyTitle: 'Aún no hay cámaras',
+  emptyMessage: 'La administración agrega las cámaras en la consola.',
+  removedTitle: 'Cámara no disponible',
+  removedMessage: 'La administración la quitó o la desactivó.',
+};
