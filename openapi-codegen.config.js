@@ -5,8 +5,6 @@ module.exports = {
   apiImport: 'baseApi',
   outputFile: './src/api/generated.ts',
   exportName: 'api',
-  // Socket payloads are components that no HTTP operation references.
-  exportAllSchemas: true,
   hooks: true,
   tag: true,
   mergeReadWriteOnly: true,
