@@ -1,13 +1,42 @@
 import {SECOND_MS} from '../../constants/timing';
-import {loadQueue} from '../queue/persistence';
-import {replayQueue, selectNextEntry} from '../queue/replayQueue';
+import {showErrorToast} from '../../utils/toast';
+import {loadQueue, toStorageError} from '../queue/persistence';
+import {
+  replayQueue,
+  selectNextJsonEntry,
+  selectNextPhotoEntry,
+  type NextEntrySelector,
+} from '../queue/replayQueue';
 import {queueUnloaded} from '../slices/queueSlice';
 import type {SiteContext} from '../types';
 
 const RETRY_INTERVAL_MS = 5 * SECOND_MS;
 
 /** Loads the site's offline queue and replays it whenever an entry can be sent. */
-export function startQueueListener({dispatch, signal, siteKey, startListening}: SiteContext): void {
+export function startQueueListener(context: SiteContext): void {
+  const {dispatch, getState, siteKey} = context;
+  if (getState().queue.siteKey !== siteKey) {
+    dispatch(queueUnloaded());
+  }
+  // Photos have their own worker, so that a slow upload delays no other write.
+  startReplayWorker(context, selectNextJsonEntry);
+  startReplayWorker(context, selectNextPhotoEntry);
+  loadQueueWithRetry(context);
+}
+
+async function loadQueueWithRetry(context: SiteContext): Promise<void> {
+  if (context.signal.aborted) {
+    return;
+  }
+  try {
+    await context.dispatch(loadQueue(context.siteKey));
+  } catch (cause) {
+    showErrorToast(toStorageError(cause));
+    setTimeout(() => loadQueueWithRetry(context), RETRY_INTERVAL_MS);
+  }
+}
+
+function startReplayWorker(context: SiteContext, selectNextEntry: NextEntrySelector): void {
   let isReplaying = false;
 
   async function startReplay(): Promise<void> {
@@ -16,22 +45,18 @@ export function startQueueListener({dispatch, signal, siteKey, startListening}: 
     }
     isReplaying = true;
     try {
-      await dispatch(replayQueue(signal));
+      await replayQueue(context, selectNextEntry);
     } finally {
       isReplaying = false;
     }
   }
 
-  startListening({
+  context.startListening({
     predicate: (_action, state, previousState) =>
-      selectNextEntry(state) !== selectNextEntry(previousState),
+      !isReplaying && selectNextEntry(state) !== selectNextEntry(previousState),
     effect: startReplay,
   });
-
   const retryTimer = setInterval(startReplay, RETRY_INTERVAL_MS);
-  signal.addEventListener('abort', () => {
-    clearInterval(retryTimer);
-    dispatch(queueUnloaded());
-  });
-  dispatch(loadQueue(siteKey));
+  context.signal.addEventListener('abort', () => clearInterval(retryTimer));
+  startReplay();
 }

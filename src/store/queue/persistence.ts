@@ -1,58 +1,59 @@
+import type {ApiError} from '../../api/errors';
+import {entriesDeleted, entrySaved, queueLoaded} from '../slices/queueSlice';
 import {selectSiteKey} from '../slices/sessionSlice';
-import {entryDeleted, entrySaved, queueLoaded, sequenceReserved} from '../slices/queueSlice';
 import {listStorageKeys, storage} from '../storage';
 import type {AppThunk} from '../types';
-import {QUEUE_FORMAT_VERSION, type QueueEntry, type Write} from './types';
+import type {QueueEntry} from './types';
 
 // Each entry has its own key, so saving one costs the same at any queue length.
 function getKeyPrefix(siteKey: string): string {
   return `queue:${siteKey}:`;
 }
 
+export function toStorageError(cause: unknown): ApiError {
+  return {status: null, code: 'storage_failed', detail: String(cause)};
+}
+
+/** Reads the stored queue of `siteKey` into the store, unless it is already there. */
 export function loadQueue(siteKey: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
+    if (getState().queue.siteKey === siteKey) {
+      return;
+    }
     const valuesByKey = await storage.getMany(await listStorageKeys(getKeyPrefix(siteKey)));
     const entries = Object.values(valuesByKey)
       .filter(value => value !== null)
       .map((value): QueueEntry => JSON.parse(value))
       .sort((first, second) => first.sequence - second.sequence);
-    if (selectSiteKey(getState()) === siteKey) {
+    // A concurrent call may have finished first, and entries may have changed since.
+    if (selectSiteKey(getState()) === siteKey && getState().queue.siteKey !== siteKey) {
       dispatch(queueLoaded({siteKey, entries}));
     }
   };
 }
 
-export function enqueueWrite(write: Write, wasSent: boolean): AppThunk<Promise<void>> {
-  return (dispatch, getState) => {
-    dispatch(sequenceReserved());
-    const sequence = getState().queue.lastSequence;
-    return dispatch(
-      saveEntry({version: QUEUE_FORMAT_VERSION, sequence, write, wasSent, rejection: null}),
-    );
+/** Updates the store only after storage, so the UI never shows an entry that a restart loses. */
+export function saveEntry(siteKey: string, entry: QueueEntry): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    await storage.setItem(getKeyPrefix(siteKey) + entry.sequence, JSON.stringify(entry));
+    if (getState().queue.siteKey === siteKey) {
+      dispatch(entrySaved(entry));
+    }
   };
 }
 
-export function saveEntry(entry: QueueEntry): AppThunk<Promise<void>> {
-  return persistChange(entrySaved(entry), key => storage.setItem(key, JSON.stringify(entry)));
-}
-
-export function deleteEntry(entry: QueueEntry): AppThunk<Promise<void>> {
-  return persistChange(entryDeleted(entry), key => storage.removeItem(key));
-}
-
-/** Dispatches `change` only after storage holds it, so the UI never shows an unsaved entry. */
-function persistChange(
-  change: ReturnType<typeof entrySaved | typeof entryDeleted>,
-  updateStorage: (key: string) => Promise<void>,
-): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const {siteKey} = getState().queue;
-    if (siteKey === null) {
-      throw new Error(`Cannot apply ${change.type}: no queue is loaded.`);
-    }
-    await updateStorage(getKeyPrefix(siteKey) + change.payload.sequence);
+/** Deletes `entries` in one storage call, and then their photo files. */
+export function deleteEntries(siteKey: string, entries: QueueEntry[]): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {services}) => {
+    const sequences = entries.map(entry => entry.sequence);
+    await storage.removeMany(sequences.map(sequence => getKeyPrefix(siteKey) + sequence));
     if (getState().queue.siteKey === siteKey) {
-      dispatch(change);
+      dispatch(entriesDeleted(sequences));
+    }
+    for (const {write} of entries) {
+      if (write.kind === 'uploadPhoto') {
+        await services.photoStorage.deletePhoto(write.body.fileName);
+      }
     }
   };
 }

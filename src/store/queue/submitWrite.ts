@@ -1,10 +1,13 @@
 import {isPermanentError, type ApiError, type ApiResult} from '../../api/errors';
 import {selectIsOffline} from '../slices/connectionSlice';
+import {selectQueueEntries, sequenceReserved} from '../slices/queueSlice';
+import {selectSiteKey} from '../slices/sessionSlice';
 import type {AppThunk, RootState} from '../types';
-import {enqueueWrite} from './persistence';
-import {selectHasQueuedWrite, selectPendingEntries} from './selectors';
+import {loadQueue, saveEntry, toStorageError} from './persistence';
+import {isCreateEntry, isPhotoEntry} from './rules';
+import {selectPendingEntries} from './selectors';
 import {sendWrite} from './sendWrite';
-import type {Write} from './types';
+import {QUEUE_FORMAT_VERSION, type Write} from './types';
 
 export type SubmitResult = ApiResult<'sent' | 'queued'>;
 
@@ -18,6 +21,11 @@ const UNCONFIRMED_PARKING_ERROR: ApiError = {
 /** Sends `write` now if possible, and otherwise stores it durably for replay. */
 export function submitWrite(write: Write): AppThunk<Promise<SubmitResult>> {
   return async (dispatch, getState) => {
+    // Read before the request, during which the user can sign in to another site.
+    const {data: siteKey, error: loadError} = await dispatch(getQueueSiteKey());
+    if (loadError) {
+      return {error: loadError};
+    }
     const isSentDirectly = canSendDirectly(getState(), write);
     if (isSentDirectly) {
       const error = await dispatch(sendWrite(write, {queued: false}));
@@ -28,30 +36,65 @@ export function submitWrite(write: Write): AppThunk<Promise<SubmitResult>> {
         return {error};
       }
     }
-    if (needsParkingAssignment(write)) {
-      return {error: UNCONFIRMED_PARKING_ERROR};
+    const error =
+      validateQueuedWrite(write) ?? (await dispatch(enqueueWrite(siteKey, write, isSentDirectly)));
+    return error ? {error} : {data: 'queued'};
+  };
+}
+
+/** Returns the error for a write that the queue must not hold. */
+export function validateQueuedWrite(write: Write): ApiError | undefined {
+  const needsParkingAssignment =
+    write.kind === 'createVisit' &&
+    write.body.needsParking === true &&
+    write.body.acceptedParkingIssue === undefined;
+  return needsParkingAssignment ? UNCONFIRMED_PARKING_ERROR : undefined;
+}
+
+/** Waits for the stored queue, which a new write must neither overtake nor overwrite. */
+function getQueueSiteKey(): AppThunk<Promise<ApiResult<string>>> {
+  return async (dispatch, getState) => {
+    // A 401 can end the session between two writes of one action. The queue stays loaded.
+    const siteKey = selectSiteKey(getState()) ?? getState().queue.siteKey;
+    if (siteKey === null) {
+      return {error: toStorageError('No queue is loaded.')};
     }
-    try {
-      await dispatch(enqueueWrite(write, isSentDirectly));
-      return {data: 'queued'};
-    } catch (cause) {
-      return {error: {status: null, code: 'storage_failed', detail: String(cause)}};
-    }
+    return dispatch(loadQueue(siteKey)).then(
+      () => ({data: siteKey}),
+      cause => ({error: toStorageError(cause)}),
+    );
+  };
+}
+
+function enqueueWrite(
+  siteKey: string,
+  write: Write,
+  wasSent: boolean,
+): AppThunk<Promise<ApiError | void>> {
+  return (dispatch, getState) => {
+    dispatch(sequenceReserved());
+    const sequence = getState().queue.lastSequence;
+    return dispatch(
+      saveEntry(siteKey, {
+        version: QUEUE_FORMAT_VERSION,
+        sequence,
+        write,
+        wasSent,
+        rejection: null,
+      }),
+    ).catch(toStorageError);
   };
 }
 
 function canSendDirectly(state: RootState, write: Write): boolean {
-  return (
-    !selectIsOffline(state) &&
-    selectPendingEntries(state).length === 0 &&
-    !selectHasQueuedWrite(state, write.subjectId)
+  const isSubjectUnsent = selectQueueEntries(state).some(
+    entry => isCreateEntry(entry) && entry.write.subjectId === write.subjectId,
   );
-}
-
-function needsParkingAssignment(write: Write): boolean {
   return (
-    write.kind === 'createVisit' &&
-    write.body.needsParking === true &&
-    write.body.acceptedParkingIssue === undefined
+    // An upload is slow, so the form does not wait for it.
+    write.kind !== 'uploadPhoto' &&
+    !selectIsOffline(state) &&
+    selectPendingEntries(state).every(isPhotoEntry) &&
+    !isSubjectUnsent
   );
 }

@@ -1,24 +1,40 @@
 import type {ApiError} from '../../api/errors';
-import type {MovementRequest, NewVisitRequest} from '../../api/generated';
+import type {
+  EntryRequest,
+  HandOverRequest,
+  MovementRequest,
+  NewPackageRequest,
+  NewVisitRequest,
+  OpenFailureRequest,
+} from '../../api/generated';
 
 export const QUEUE_FORMAT_VERSION = 1;
 
-interface BaseWrite {
-  /** The id of the row that the write creates or changes. Writes on one row depend on each other. */
+interface BaseWrite<Kind, Body> {
+  kind: Kind;
+  /** The id of the visit, package or access point that the write concerns. */
   subjectId: string;
-  /** Names the row to the user, also after its cached copy is gone. */
+  /** The visitor's name, the package's unit label, or the access point's name. */
   subjectName: string;
+  body: Body;
 }
 
-type Timed<Body> = Body & {at: string};
+type Timed<Body, Field extends string = 'at'> = Body & Record<Field, string>;
 
-export type CreateVisitWrite = BaseWrite & {kind: 'createVisit'; body: Timed<NewVisitRequest>};
+export type CreateVisitWrite = BaseWrite<'createVisit', Timed<NewVisitRequest>>;
+export type CreatePackageWrite = BaseWrite<'createPackage', Timed<NewPackageRequest, 'receivedAt'>>;
+export type UploadPhotoWrite = BaseWrite<'uploadPhoto', Timed<{fileName: string}>>;
+export type HandOverWrite = BaseWrite<'handOverPackage', Timed<HandOverRequest, 'deliveredAt'>>;
 
 /** A request that can be sent later. Each is idempotent on the server. */
 export type Write =
   | CreateVisitWrite
-  | (BaseWrite & {kind: 'markEntry'; body: Timed<MovementRequest>})
-  | (BaseWrite & {kind: 'markExit'; body: Timed<MovementRequest>});
+  | BaseWrite<'markEntry', Timed<EntryRequest>>
+  | BaseWrite<'markExit', Timed<MovementRequest>>
+  | CreatePackageWrite
+  | UploadPhotoWrite
+  | HandOverWrite
+  | BaseWrite<'logOpenFailure', Timed<OpenFailureRequest>>;
 
 /** The stored format. A change to it needs a new version and a migration in `loadQueue`. */
 export interface QueueEntry {

@@ -1,39 +1,87 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
 
+import type {ApiError} from '../../api/errors';
 import type {QueueEntry} from '../queue/types';
 
 interface QueueState {
-  /** The site whose stored queue `entries` mirrors, or null until it is loaded. */
+  /** The site whose stored queue `entries` mirrors. It stays loaded after sign-out. */
   siteKey: string | null;
   /** In ascending `sequence`. */
   entries: QueueEntry[];
+  /** Never decreases, so a write that is still being stored keeps its key. */
   lastSequence: number;
+  /** The number of edits and discards that are being stored. Replay waits for them. */
+  lockCount: number;
+  /** The latest temporary error of each entry, by `sequence`. */
+  retryErrors: Record<number, ApiError>;
 }
 
-const initialState: QueueState = {siteKey: null, entries: [], lastSequence: 0};
+const initialState: QueueState = {
+  siteKey: null,
+  entries: [],
+  lastSequence: 0,
+  lockCount: 0,
+  retryErrors: {},
+};
+
+/** Iterating over the draft would create a proxy for each entry. */
+function getPlainEntries(state: QueueState): QueueEntry[] {
+  return original(state.entries) ?? state.entries;
+}
 
 export const queueSlice = createSlice({
   name: 'queue',
   initialState,
   reducers: {
-    queueLoaded(_state, {payload}: PayloadAction<{siteKey: string; entries: QueueEntry[]}>) {
-      return {...payload, lastSequence: payload.entries.at(-1)?.sequence ?? 0};
+    queueLoaded(state, {payload}: PayloadAction<{siteKey: string; entries: QueueEntry[]}>) {
+      state.siteKey = payload.siteKey;
+      state.entries = payload.entries;
+      state.lastSequence = Math.max(state.lastSequence, payload.entries.at(-1)?.sequence ?? 0);
     },
-    queueUnloaded: () => initialState,
+    queueUnloaded(state) {
+      state.siteKey = null;
+      state.entries = [];
+      state.retryErrors = {};
+    },
     sequenceReserved(state) {
       state.lastSequence += 1;
     },
-    entrySaved({entries}, {payload: entry}: PayloadAction<QueueEntry>) {
-      const index = entries.findIndex(({sequence}) => sequence === entry.sequence);
-      entries[index === -1 ? entries.length : index] = entry;
+    entrySaved(state, {payload: entry}: PayloadAction<QueueEntry>) {
+      const entries = getPlainEntries(state);
+      state.entries = [
+        ...entries.filter(({sequence}) => sequence < entry.sequence),
+        entry,
+        ...entries.filter(({sequence}) => sequence > entry.sequence),
+      ];
     },
-    entryDeleted(state, action: PayloadAction<QueueEntry>) {
-      state.entries = state.entries.filter(({sequence}) => sequence !== action.payload.sequence);
+    entriesDeleted(state, {payload: sequences}: PayloadAction<number[]>) {
+      state.entries = getPlainEntries(state).filter(({sequence}) => !sequences.includes(sequence));
+      sequences.forEach(sequence => delete state.retryErrors[sequence]);
+    },
+    attemptFailed(state, {payload}: PayloadAction<{sequence: number; error: ApiError}>) {
+      state.retryErrors[payload.sequence] = payload.error;
+    },
+    queueLocked(state) {
+      state.lockCount += 1;
+    },
+    queueUnlocked(state) {
+      state.lockCount -= 1;
     },
   },
-  selectors: {selectQueueEntries: state => state.entries},
+  selectors: {
+    selectQueueEntries: state => state.entries,
+    selectRetryError: (state, sequence: number) => state.retryErrors[sequence],
+  },
 });
 
-export const {queueLoaded, queueUnloaded, sequenceReserved, entrySaved, entryDeleted} =
-  queueSlice.actions;
-export const {selectQueueEntries} = queueSlice.selectors;
+export const {
+  queueLoaded,
+  queueUnloaded,
+  sequenceReserved,
+  entrySaved,
+  entriesDeleted,
+  attemptFailed,
+  queueLocked,
+  queueUnlocked,
+} = queueSlice.actions;
+export const {selectQueueEntries, selectRetryError} = queueSlice.selectors;
