@@ -14,8 +14,8 @@ export interface ListQuery {
   params?: object;
 }
 
-interface Page {
-  results: ListRow[];
+export interface Page<Row = ListRow> {
+  results: Row[];
   next: string | null;
 }
 

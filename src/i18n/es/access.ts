@@ -1,1 +1,59 @@
-export const access = {};
+export const access = {
+  open: 'Abrir',
+  openNamed: 'Abrir {{name}}',
+  namedOffline: '{{name}} está sin conexión',
+  visitor: 'Visitante',
+  status: {
+    online: 'En línea',
+    lastKnownOnline: 'En línea en la última revisión',
+    offline: 'Sin conexión',
+    offlineSince: 'Sin conexión desde {{time}}',
+  },
+  confirm: {
+    title: '¿Abrir {{name}}?',
+    door: 'La puerta se desbloquea de inmediato. La apertura queda registrada a tu nombre.',
+    barrier: 'La barrera se abre de inmediato. La apertura queda registrada a tu nombre.',
+    action: 'Abrir ahora',
+  },
+  result: {
+    opened: 'Se abrió {{name}}',
+    unconfirmed: '{{name}} no confirmó. Puede haberse abierto: compruébalo.',
+    failed: '{{name}} no se abrió. {{reason}}',
+  },
+  failureReason: {
+    timeout: 'No hubo respuesta a tiempo. La puerta pudo abrirse y hay que revisarla.',
+    unconfirmed: 'La respuesta no fue clara. La puerta pudo abrirse y hay que revisarla.',
+    expired: 'La solicitud llegó demasiado tarde.',
+    inactive: 'La administración desactivó este acceso.',
+    unreachable: 'No se pudo contactar a su controlador.',
+    refused: 'Su controlador rechazó la solicitud.',
+    credentials_rejected: 'Su controlador rechazó la contraseña. Avisa a la administración.',
+    certificate_untrusted: 'No se pudo verificar su controlador. Avisa a la administración.',
+    address_not_allowed:
+      'La dirección de su controlador no está permitida. Avisa a la administración.',
+    not_monostable: 'Su controlador dejaría el acceso abierto. Avisa a la administración.',
+  },
+  event: {
+    remote_open: 'Apertura remota',
+    remote_open_failed: 'Apertura fallida',
+    unconfirmed: 'Apertura sin confirmar',
+    visitor_entry: '{{name}} entró',
+    visitor_exit: '{{name}} salió',
+    denied: 'Acceso denegado',
+    forced: 'Puerta forzada',
+  },
+  history: 'Historial',
+  noDoors: 'Aún no hay puertas configuradas. La administración puede agregarlas.',
+  emptyHistory: {
+    title: 'Aún no hay actividad',
+    message: 'Las aperturas, entradas y salidas aparecen aquí al momento.',
+  },
+  detail: {
+    title: 'Evento de acceso',
+    location: 'Lugar',
+    actor: 'Personal',
+    viewVisit: 'Ver visita',
+    viewIncident: 'Ver incidente',
+  },
+  watchLive: 'Ver cámara en vivo',
+};
