@@ -6,6 +6,7 @@ from django.db import IntegrityError
 from django.db.models import QuerySet
 from rest_framework import serializers, status
 from rest_framework.exceptions import ValidationError
+from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.viewsets import ReadOnlyModelViewSet
 
@@ -47,6 +48,14 @@ class SiteScopedViewSet(ReadOnlyModelViewSet[Row]):
     def get_object(self) -> Row:
         # DRF would apply the list's filters here too.
         return self.get_queryset().get(id=self.kwargs["pk"])
+
+    def list(self, request: Request, *args: Any, **kwargs: Any) -> Response:
+        rows = self.paginate_queryset(self.filter_queryset(self.get_queryset())) or []
+        serializer_class = self.get_serializer_class()
+        return self.get_paginated_response([serialize_row(serializer_class, row) for row in rows])
+
+    def retrieve(self, request: Request, *args: Any, **kwargs: Any) -> Response:
+        return self.build_response(self.get_object())
 
     def validate_request(
         self, serializer_class: type[serializers.Serializer[Any]], *, partial: bool = False
