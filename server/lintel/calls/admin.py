@@ -18,7 +18,10 @@ class IntercomAdmin(TokenDeviceAdmin):
     fields = ("name", "protocol", "access_point", "camera", "has_display", "active")
     list_display = ("name", "protocol", "access_point", "get_status")
     list_select_related = ("access_point",)
-    credentials_help_text = _("The intercom needs these to call the desk.")
+    credentials_help_text = _(
+        "The intercom needs these to call the desk. A SIP intercom also needs the SIP server's "
+        "address, which the platform operator gives you."
+    )
 
     def save_device(self, device: Intercom, changed_fields: list[str]) -> None:
         device.save()

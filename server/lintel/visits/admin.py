@@ -5,6 +5,7 @@ from django.contrib import admin
 from django.http import HttpRequest
 from django.utils import timezone
 from django.utils.dates import WEEKDAYS_ABBR
+from django.utils.text import capfirst
 from django.utils.translation import gettext_lazy as _
 from unfold.widgets import UnfoldAdminCheckboxSelectMultipleWidget
 
@@ -75,7 +76,7 @@ class VisitAdmin(SearchableLogAdmin):
 class RecurringAuthorizationForm(SiteScopedForm):
     weekdays = forms.TypedMultipleChoiceField(
         label=_("Days"),
-        choices=Weekday.choices,
+        choices=[(weekday.value, capfirst(weekday.label)) for weekday in Weekday],
         coerce=int,
         widget=UnfoldAdminCheckboxSelectMultipleWidget,
     )
