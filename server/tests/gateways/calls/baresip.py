@@ -19,7 +19,7 @@ ctrl_tcp_listen 127.0.0.1:{CONTROL_PORT}
 audio_source aufile,tone.wav
 audio_player aubridge,speaker
 audio_alert aubridge,alert
-video_source avformat,pattern.mp4
+video_source avformat,pattern.avi
 video_display fakevideo,display
 video_size 320x240
 video_fps 10
@@ -36,9 +36,10 @@ module_app account.so
 module_app menu.so
 module_app ctrl_tcp.so
 """
+# Each file outlasts any test: baresip stops sending at the end of its source.
 LAVFI_SOURCES_BY_FILE_NAME = {
     "tone.wav": "sine=sample_rate=8000:duration=180",
-    "pattern.mp4": "testsrc2=size=320x240:rate=10:duration=5",
+    "pattern.avi": "testsrc2=size=320x240:rate=10:duration=180",
 }
 
 
