@@ -6,8 +6,8 @@ from uuid import UUID
 import socketio
 from django.conf import settings
 from django.db import transaction
-from djangorestframework_camel_case.render import CamelCaseJSONRenderer
 
+from lintel.core.renderers import CamelCaseJSONRenderer
 from lintel.realtime.rooms import get_redis_channel, get_site_room
 
 publisher = socketio.RedisManager(
