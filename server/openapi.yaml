@@ -1796,6 +1796,25 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /socket.io/:
+    get:
+      operationId: upgrade_to_socket
+      description: Opens a phone's Socket.IO connection. Requires a Socket.IO client.
+      responses:
+        '101':
+          description: The payloads of the messages in `x-socket-messages`.
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Acknowledgement'
+                - $ref: '#/components/schemas/CallAnswerRequest'
+                - $ref: '#/components/schemas/CallCandidate'
+                - $ref: '#/components/schemas/CallCandidateRequest'
+                - $ref: '#/components/schemas/CallDeclineRequest'
+                - $ref: '#/components/schemas/CallHangupRequest'
+                - $ref: '#/components/schemas/CallLog'
+                - $ref: '#/components/schemas/TestRing'
 components:
   schemas:
     AccessEvent:

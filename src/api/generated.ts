@@ -455,6 +455,10 @@ const injectedRtkApi = api
         }),
         providesTags: ['visits'],
       }),
+      upgradeToSocket: build.query<UpgradeToSocketApiResponse, UpgradeToSocketApiArg>({
+        query: () => ({url: `/socket.io/`}),
+        providesTags: [],
+      }),
     }),
     overrideExisting: false,
   });
@@ -756,6 +760,8 @@ export type ListVisitorSuggestionsApiArg = {
   /** At least three characters of a name or plate. */
   search: string;
 };
+export type UpgradeToSocketApiResponse = unknown;
+export type UpgradeToSocketApiArg = void;
 export type AccessEvent = {
   id: string;
   siteId: string;
@@ -1258,6 +1264,42 @@ export type VisitorSuggestionList = {
   /** Always null. */
   next: string | null;
 };
+export type Acknowledgement = {
+  error: ErrorBody | null;
+};
+export type CallAnswerRequest = {
+  callId: string;
+  sdp: string;
+};
+export type IceCandidate = {
+  candidate: string;
+  sdpMid: string | null;
+  sdpMLineIndex: number | null;
+};
+export type CallCandidate = {
+  callId: string;
+  candidate: IceCandidate | null;
+};
+export type IceCandidateRequest = {
+  candidate: string;
+  sdpMid: string | null;
+  sdpMLineIndex: number | null;
+};
+export type CallCandidateRequest = {
+  callId: string;
+  candidate: IceCandidateRequest | null;
+};
+export type CallDeclineRequest = {
+  callId: string;
+};
+export type CallHangupRequest = {
+  callId: string;
+  mediaFailed?: boolean;
+};
+export type TestRing = {
+  id: string;
+  expiresAt: string;
+};
 export const {
   useListAccessEventsQuery,
   useGetAccessEventQuery,
@@ -1318,4 +1360,5 @@ export const {
   useMarkVisitExitMutation,
   useRetryVisitParkingMutation,
   useListVisitorSuggestionsQuery,
+  useUpgradeToSocketQuery,
 } = injectedRtkApi;
