@@ -1,1 +1,36 @@
-export interface CallMedia {}
+import type {CallOffer, IceCandidate} from '../api/generated';
+
+export type CaptureDevice = 'microphone' | 'camera';
+
+export interface MediaConnectionListener {
+  /** `candidate` is null after the last one. */
+  onLocalCandidate(candidate: IceCandidate | null): void;
+  onConnectionChange(isConnected: boolean): void;
+}
+
+export interface MediaAnswer {
+  sdp: string;
+  /** The source for CallVideo, or null if the intercom sends no video that the phone can decode. */
+  videoUrl: string | null;
+}
+
+/** The audio and video of one call. */
+export interface MediaConnection {
+  createAnswer(): Promise<MediaAnswer>;
+  addRemoteCandidate(candidate: IceCandidate): void;
+  /** Starts to send `device`, after createAnswer(). Resolves to false if it cannot be captured. */
+  startCapture(device: CaptureDevice): Promise<boolean>;
+  setMuted(isMuted: boolean): void;
+  close(): void;
+}
+
+export interface CallMedia {
+  createConnection(offer: CallOffer, listener: MediaConnectionListener): MediaConnection;
+  /** Plays the ringtone and vibrates until stopRinging(). */
+  startRinging(): void;
+  stopRinging(): void;
+  /** Takes the audio focus and routes the call to a headset, or else to the speaker. */
+  startAudioSession(): void;
+  stopAudioSession(): void;
+  setSpeakerOn(isSpeakerOn: boolean): void;
+}

@@ -1,1 +1,4 @@
-export interface CallVideoProps {}
+/** The view fills its parent and shows the whole frame. */
+export interface CallVideoProps {
+  videoUrl: string;
+}

@@ -1,1 +1,40 @@
-export class FakeCallMedia {}
+import type {CallOffer} from '../../src/api/generated';
+import type {
+  CallMedia,
+  CaptureDevice,
+  MediaAnswer,
+  MediaConnection,
+  MediaConnectionListener,
+} from '../../src/services/CallMedia';
+
+/** Returns the same `connection` for every call. Tests report media events through `listener`. */
+export class FakeCallMedia implements CallMedia {
+  isRinging = false;
+  listener: MediaConnectionListener | undefined;
+  readonly connection = {
+    createAnswer: jest.fn(
+      async (): Promise<MediaAnswer> => ({sdp: 'v=0 answer', videoUrl: 'remote-video'}),
+    ),
+    addRemoteCandidate: jest.fn(),
+    startCapture: jest.fn(async (_device: CaptureDevice) => true),
+    setMuted: jest.fn(),
+    close: jest.fn(),
+  } satisfies MediaConnection;
+
+  startAudioSession = jest.fn();
+  stopAudioSession = jest.fn();
+  setSpeakerOn = jest.fn();
+
+  createConnection(_offer: CallOffer, listener: MediaConnectionListener) {
+    this.listener = listener;
+    return this.connection;
+  }
+
+  startRinging() {
+    this.isRinging = true;
+  }
+
+  stopRinging() {
+    this.isRinging = false;
+  }
+}

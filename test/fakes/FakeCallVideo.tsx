@@ -1,3 +1,7 @@
-export function FakeCallVideo(): null {
-  return null;
+import {View} from 'react-native';
+
+import type {CallVideoProps} from '../../src/services/CallVideo';
+
+export function FakeCallVideo({videoUrl}: CallVideoProps) {
+  return <View testID={videoUrl} />;
 }

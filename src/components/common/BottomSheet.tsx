@@ -6,6 +6,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {CONTENT_WIDTH_CLASSES, type Tone} from '../../constants/theme';
 import {ThemeScope, useTheme} from '../../providers/ThemeProvider';
+import {useAppSelector} from '../../store/hooks';
+import {selectIsCallVisible} from '../../store/slices/callSlice';
 import {AppText} from './AppText';
 import type {IconName} from './Icon';
 import {IconButton} from './IconButton';
@@ -18,21 +20,29 @@ export interface BottomSheetProps extends PropsWithChildren {
   onClose(): void;
 }
 
-/** Visible while it is mounted. */
+/**
+ * Visible while it is mounted, except during a call, which a native modal would cover. `children`
+ * unmount for that time, so the caller must hold their input state.
+ */
 export function BottomSheet({
   title,
   icon,
   tone,
   onClose,
   children,
-}: BottomSheetProps): ReactElement {
+}: BottomSheetProps): ReactElement | null {
   const {t} = useTranslation();
   const {scheme} = useTheme();
   const {top, bottom} = useSafeAreaInsets();
+  const isCallVisible = useAppSelector(selectIsCallVisible);
+  if (isCallVisible) {
+    return null;
+  }
   return (
     <Modal
       isVisible
       statusBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       animationInTiming={200}
       backdropOpacity={0.5}
       onBackdropPress={onClose}
