@@ -41,8 +41,8 @@ export class CallSession {
   /** Answers before any permission prompt, so that a prompt cannot outlast the ring. */
   async answer(): Promise<void> {
     this.trackMediaConnection(false);
-    const answer = await this.connection.createAnswer().catch(() => this.fail('mediaFailed'));
-    if (!answer || this.isClosed) {
+    const answer = await this.connection.createAnswer();
+    if (this.isClosed) {
       return;
     }
     await this.sendAnswer(answer.sdp);

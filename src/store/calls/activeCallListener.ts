@@ -24,10 +24,16 @@ export function startActiveCallListener(context: SiteContext): void {
     async effect() {
       closeSession();
       const call = selectActiveCall(getState())?.call;
-      if (call?.offer) {
+      if (!call?.offer) {
+        return;
+      }
+      try {
         session = new CallSession(context, call, call.offer);
         callMedia.startAudioSession();
         await session.answer();
+      } catch {
+        // WebRTC rejected the offer or its ICE servers. The other phones continue to ring.
+        dispatch(callEnded({callId: call.id, result: 'mediaFailed'}));
       }
     },
   });

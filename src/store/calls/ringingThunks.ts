@@ -59,6 +59,7 @@ export function fetchRingingCalls(): AppThunk<Promise<void>> {
       .filter(call => call.offer !== null && callsBeforeFetch.includes(call))
       .filter(call => !fetchedCalls.some(({id}) => id === call.id))
       .forEach(call => dispatch(callEnded({callId: call.id, result: 'ended'})));
-    fetchedCalls.forEach(call => dispatch(receiveCall(call)));
+    // The response is newest first.
+    fetchedCalls.reverse().forEach(call => dispatch(receiveCall(call)));
   };
 }

@@ -18,6 +18,8 @@ export interface ActiveCall {
   isMicrophoneCaptured: boolean;
   isMuted: boolean;
   isSpeakerOn: boolean;
+  /** True while the user has left the call screen to use the app. */
+  isMinimized: boolean;
 }
 
 export type CallResult =

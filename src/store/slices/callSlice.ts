@@ -71,6 +71,7 @@ export const callSlice = createSlice({
           isMicrophoneCaptured: false,
           isMuted: false,
           isSpeakerOn: true,
+          isMinimized: false,
         };
       }
     },
@@ -118,7 +119,9 @@ export const callSlice = createSlice({
     selectEndedCall: state => state.endedCall,
     selectDisplayedCall: getDisplayedCall,
     selectWaitingCall: state => state.ringingCalls.find(call => call !== getDisplayedCall(state)),
-    selectIsCallVisible: state => getDisplayedCall(state) !== null,
+    /** True while the call screen covers the app. A waiting call restores a minimized call. */
+    selectIsCallVisible: state =>
+      state.activeCall?.isMinimized ? state.ringingCalls.length > 0 : getDisplayedCall(state) !== null,
     selectIsMicrophoneCaptured: state => state.activeCall?.isMicrophoneCaptured ?? false,
     selectDeviceAvailability: state => state.deviceAvailability,
   },
