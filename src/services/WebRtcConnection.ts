@@ -107,7 +107,9 @@ export class WebRtcConnection implements MediaConnection {
   }
 
   private findTransceiver(kind: string): Transceiver | undefined {
-    return this.peerConnection.getTransceivers().find(({receiver}) => receiver.track?.kind === kind);
+    return this.peerConnection
+      .getTransceivers()
+      .find(({receiver}) => receiver.track?.kind === kind);
   }
 
   private openRemoteVideo(): string | null {

@@ -12,9 +12,10 @@ export class FakeCallMedia implements CallMedia {
   isRinging = false;
   listener: MediaConnectionListener | undefined;
   readonly connection = {
-    createAnswer: jest.fn(
-      async (): Promise<MediaAnswer> => ({sdp: 'v=0 answer', videoUrl: 'remote-video'}),
-    ),
+    createAnswer: jest.fn(async (): Promise<MediaAnswer> => ({
+      sdp: 'v=0 answer',
+      videoUrl: 'remote-video',
+    })),
     addRemoteCandidate: jest.fn(),
     startCapture: jest.fn(async (_device: CaptureDevice) => true),
     setMuted: jest.fn(),

@@ -5,7 +5,9 @@ import {useTranslation} from 'react-i18next';
 import type {CallLog} from '../../api/generated';
 import {useSiteToday} from '../../hooks/useClock';
 import {useFeed} from '../../hooks/useFeed';
+import {callLogs} from '../../store/collections/callLogs';
 import {formatInstant} from '../../utils/siteTime';
+import {joinDetails} from '../../utils/text';
 import {EmptyState} from '../common/EmptyState';
 import {RowList} from '../common/RowList';
 import {TintedRow} from '../common/TintedRow';
@@ -25,7 +27,7 @@ function CallRow({call}: {call: CallLog}): ReactElement {
       icon={icon}
       tone={tone}
       title={call.intercomName}
-      detail={call.doorOpened ? `${outcome} · ${t('calls.doorOpened')}` : outcome}
+      detail={joinDetails(outcome, call.doorOpened && t('calls.doorOpened'))}
       time={formatInstant(call.startedAt, today)}
       onPress={() => navigation.navigate('CallDetail', {callId: call.id})}
     />
@@ -38,7 +40,7 @@ function renderCallRow(call: CallLog): ReactElement {
 
 export function CallHistoryList(): ReactElement {
   const {t} = useTranslation();
-  const {rows, status} = useFeed<CallLog>({resource: 'call-logs'});
+  const {rows, status} = useFeed<CallLog>(callLogs.query);
   return (
     <RowList
       items={rows}

@@ -24,7 +24,12 @@ export function CallLayout({header, picture, banners, controls}: CallLayoutProps
       <View
         className="flex-1 flex-row gap-4 p-4"
         style={{marginTop: top, marginRight: right, marginBottom: bottom, marginLeft: left}}>
-        {isLandscape && <View className="flex-1 gap-2">{picture}{banners}</View>}
+        {isLandscape && (
+          <View className="flex-1 gap-2">
+            {picture}
+            {banners}
+          </View>
+        )}
         <View className={isLandscape ? 'w-80 gap-2' : 'flex-1 gap-4 pb-2'}>
           <ScrollView
             alwaysBounceVertical={false}

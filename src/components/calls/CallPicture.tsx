@@ -23,7 +23,9 @@ function PictureSource({cameraId, activeCall}: CallPictureProps): ReactElement |
     return (
       <>
         <CallVideo videoUrl={activeCall.videoUrl} />
-        {activeCall.isMediaConnected && <CameraBadge hasDot tone="danger" label={t('calls.live')} />}
+        {activeCall.isMediaConnected && (
+          <CameraBadge hasDot tone="danger" label={t('calls.live')} />
+        )}
       </>
     );
   }

@@ -21,7 +21,9 @@ export function CallResultPanel({endedCall}: {endedCall: EndedCall}): ReactEleme
   const {t} = useTranslation();
   const {call, result} = endedCall;
   return (
-    <View aria-live="polite" className="flex-1 items-center justify-center gap-4 rounded-sheet bg-card p-6">
+    <View
+      aria-live="polite"
+      className="flex-1 items-center justify-center gap-4 rounded-sheet bg-card p-6">
       <IconCircle isLarge {...APPEARANCES[result]} />
       <AppText variant="title" className="text-center" maxFontSizeMultiplier={1.5}>
         {result === 'answeredElsewhere' && call.answeredByName

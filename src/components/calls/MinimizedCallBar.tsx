@@ -24,7 +24,12 @@ export function MinimizedCallBar({activeCall}: {activeCall: ActiveCall}): ReactE
         onPress={() => dispatch(activeCallChanged({isMinimized: false}))}
         className="min-h-12 flex-row items-center gap-3 px-4 active:opacity-70">
         <Icon name={activeCall.isMuted ? 'microphone-off' : 'phone-in-talk'} color="on-primary" />
-        <AppText variant="strong" color="on-primary" className="flex-1" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant="strong"
+          color="on-primary"
+          className="flex-1"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}>
           {activeCall.call.intercomName}
         </AppText>
         <CallStatusText activeCall={activeCall} color="on-primary" />

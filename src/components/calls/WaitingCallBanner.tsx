@@ -15,7 +15,9 @@ export function WaitingCallBanner(): ReactElement | null {
     return null;
   }
   return (
-    <View aria-live="polite" className="flex-row items-center gap-3 rounded-card bg-tint-20 py-2 pl-3.5 pr-2">
+    <View
+      aria-live="polite"
+      className="flex-row items-center gap-3 rounded-card bg-tint-20 py-2 pl-3.5 pr-2">
       <View className="flex-1">
         <AppText variant="caption" color="accent" maxFontSizeMultiplier={1.3}>
           {t('calls.waiting')}

@@ -6,6 +6,8 @@ import {useSiteToday} from '../../hooks/useClock';
 import {useServices} from '../../providers/ServicesProvider';
 import {useTheme} from '../../providers/ThemeProvider';
 import {WALL_CLOCK_FORMAT} from '../../services/DateTimePicker';
+import {useAppSelector} from '../../store/hooks';
+import {selectIsCallVisible} from '../../store/slices/callSlice';
 import {formatDayAndTime, toSiteTime} from '../../utils/siteTime';
 import {AppText} from './AppText';
 import {FieldFrame} from './FieldFrame';
@@ -30,6 +32,7 @@ export function DateTimeField({
   const {DateTimePicker} = useServices();
   const {scheme} = useTheme();
   const today = useSiteToday();
+  const isCallVisible = useAppSelector(selectIsCallVisible);
   const [isPicking, setIsPicking] = useState(false);
   const formattedTime = formatDayAndTime(timestamp, today);
 
@@ -48,7 +51,8 @@ export function DateTimeField({
         <AppText className="flex-1">{formattedTime}</AppText>
         <Icon name="clock-outline" size={20} />
       </Pressable>
-      {isPicking && (
+      {/* The native picker would cover a call. */}
+      {isPicking && !isCallVisible && (
         <DateTimePicker
           initialTime={toSiteTime(timestamp, today.timezone).format(WALL_CLOCK_FORMAT)}
           language={i18n.language}

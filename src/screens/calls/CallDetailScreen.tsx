@@ -40,7 +40,11 @@ function CallSummaryCard({call}: {call: CallLog}): ReactElement {
 
 export function CallDetailScreen({navigation, route}: ScreenProps<'CallDetail'>): ReactElement {
   const {t} = useTranslation();
-  const {currentData: call, error, refetch} = useGetCallLogQuery({id: route.params.callId});
+  const {
+    currentData: call,
+    error,
+    refetch,
+  } = useGetCallLogQuery({id: route.params.callId}, {refetchOnMountOrArgChange: true});
   const cameraId = call?.cameraId;
   return (
     <Screen

@@ -47,14 +47,14 @@ export function fetchRingingCalls(): AppThunk<Promise<void>> {
   return async (dispatch, getState, {httpClient}) => {
     const callsBeforeFetch = selectRingingCalls(getState());
     // The query cache is bypassed: it would reuse a request that hangs on the lost connection.
-    const {data, error} = await httpClient.sendAuthenticated({
+    const {data, error} = await httpClient.sendAuthenticated<PaginatedCallLogList>({
       url: '/call-logs',
       params: {state: 'ringing'},
     });
     if (error) {
       return;
     }
-    const fetchedCalls = (data as PaginatedCallLogList).results;
+    const fetchedCalls = data.results;
     selectRingingCalls(getState())
       .filter(call => call.offer !== null && callsBeforeFetch.includes(call))
       .filter(call => !fetchedCalls.some(({id}) => id === call.id))

@@ -4,7 +4,14 @@ import type {CaptureDevice} from '../../services/CallMedia';
 /** A ringing CallLog, or a test ring, whose `offer` is null. */
 export type IncomingCall = Pick<
   CallLog,
-  'id' | 'intercomName' | 'accessPointId' | 'cameraId' | 'hasDisplay' | 'expiresAt' | 'answeredByName' | 'offer'
+  | 'id'
+  | 'intercomName'
+  | 'accessPointId'
+  | 'cameraId'
+  | 'hasDisplay'
+  | 'expiresAt'
+  | 'answeredByName'
+  | 'offer'
 >;
 
 export interface ActiveCall {
@@ -23,12 +30,7 @@ export interface ActiveCall {
 }
 
 export type CallResult =
-  | 'answeredElsewhere'
-  | 'connectionLost'
-  | 'ended'
-  | 'mediaFailed'
-  | 'missed'
-  | 'testPassed';
+  'answeredElsewhere' | 'connectionLost' | 'ended' | 'mediaFailed' | 'missed' | 'testPassed';
 
 /** A call that ended without a hang-up or decline on this phone. Its result shows briefly. */
 export interface EndedCall {

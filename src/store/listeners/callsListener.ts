@@ -12,6 +12,7 @@ import {
   receiveTestRing,
 } from '../calls/ringingThunks';
 import {startRingtoneListener} from '../calls/ringtoneListener';
+import {cacheCallLog} from '../collections/callLogs';
 import {
   callDeclined,
   callEnded,
@@ -49,6 +50,9 @@ function subscribeToCallEvents({dispatch, getState, signal, socket}: SiteContext
     dispatch(callLogUpdated(call));
   });
   socket.on('call_ended', call => dispatch(callLogUpdated(call)));
+  for (const eventName of ['call_ringing', 'call_answered', 'call_ended'] as const) {
+    socket.on(eventName, call => dispatch(cacheCallLog(call)));
+  }
 
   const appStateSubscription = AppState.addEventListener('change', appState => {
     if (appState === 'active') {

@@ -121,7 +121,9 @@ export const callSlice = createSlice({
     selectWaitingCall: state => state.ringingCalls.find(call => call !== getDisplayedCall(state)),
     /** True while the call screen covers the app. A waiting call restores a minimized call. */
     selectIsCallVisible: state =>
-      state.activeCall?.isMinimized ? state.ringingCalls.length > 0 : getDisplayedCall(state) !== null,
+      state.activeCall?.isMinimized
+        ? state.ringingCalls.length > 0
+        : getDisplayedCall(state) !== null,
     selectIsMicrophoneCaptured: state => state.activeCall?.isMicrophoneCaptured ?? false,
     selectDeviceAvailability: state => state.deviceAvailability,
   },
