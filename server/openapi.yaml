@@ -1255,10 +1255,10 @@ paths:
         schema:
           type: integer
       - in: query
-        name: unread
+        name: recent
         schema:
           type: boolean
-        description: Only others' notes of the last 7 days that the user has not confirmed.
+        description: If true, only the notes of the last 7 days.
       tags:
       - shift-notes
       security:
@@ -1517,6 +1517,13 @@ paths:
           - expected
           - inside
           - left
+      - in: query
+        name: unitId
+        schema:
+          type: string
+          format: uuid
+        description: Lists the unit's visits of all history, current ones first. Replaces
+          `search`.
       tags:
       - visits
       security:

@@ -333,7 +333,7 @@ const injectedRtkApi = api
           params: {
             cursor: queryArg.cursor,
             pageSize: queryArg.pageSize,
-            unread: queryArg.unread,
+            recent: queryArg.recent,
           },
         }),
         providesTags: ['shift-notes'],
@@ -389,6 +389,7 @@ const injectedRtkApi = api
             passCode: queryArg.passCode,
             search: queryArg.search,
             state: queryArg.state,
+            unitId: queryArg.unitId,
           },
         }),
         providesTags: ['visits'],
@@ -676,8 +677,8 @@ export type ListShiftNotesApiArg = {
   cursor?: string;
   /** Number of results to return per page. */
   pageSize?: number;
-  /** Only others' notes of the last 7 days that the user has not confirmed. */
-  unread?: boolean;
+  /** If true, only the notes of the last 7 days. */
+  recent?: boolean;
 };
 export type CreateShiftNoteApiResponse =
   /** status 200  */ ShiftNote | /** status 201  */ ShiftNote;
@@ -723,6 +724,8 @@ export type ListVisitsApiArg = {
   /** Part of a name or plate. From three characters it covers all history. */
   search?: string;
   state?: 'cancelled' | 'expected' | 'inside' | 'left';
+  /** Lists the unit's visits of all history, current ones first. Replaces `search`. */
+  unitId?: string;
 };
 export type CreateVisitApiResponse = /** status 200  */ Visit | /** status 201  */ Visit;
 export type CreateVisitApiArg = {

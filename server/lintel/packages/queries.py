@@ -14,6 +14,7 @@ from lintel.units.models import Unit
 
 CARRIER_SAMPLE_SIZE = 200
 MAX_CARRIER_COUNT = 8
+MAX_RARE_MATCH_COUNT = 200
 
 
 def select_packages() -> QuerySet[Package]:
@@ -31,8 +32,18 @@ def search_packages(packages: QuerySet[Package], site: Site, search: str) -> Que
         return packages.filter(unit=unit)
     words = split_search_words(search)
     if len("".join(words)) >= TRIGRAM_LENGTH:
-        return packages.filter(build_indexed_filter(words))
+        return search_history(packages, words)
     return packages.filter(build_substring_filter(words), state=Package.State.RECEIVED)
+
+
+def search_history(packages: QuerySet[Package], words: list[str]) -> QuerySet[Package]:
+    matches = packages.filter(build_indexed_filter(words))
+    if len(words) == 1:
+        return matches
+    # The planner assumes that common words often occur together. If they do not, it scans all
+    # history in list order. Without that order, it uses the trigram index.
+    match_ids = list(matches.order_by().values_list("id", flat=True)[: MAX_RARE_MATCH_COUNT + 1])
+    return matches if len(match_ids) > MAX_RARE_MATCH_COUNT else packages.filter(id__in=match_ids)
 
 
 def list_recent_carriers(site: Site) -> list[str]:

@@ -7,20 +7,16 @@ from django_filters import rest_framework as filters
 from lintel.shifts.models import ShiftNote
 
 # Covers a long weekend without showing a new employee every earlier note.
-UNREAD_NOTE_MAX_AGE = timedelta(days=7)
+RECENT_NOTE_MAX_AGE = timedelta(days=7)
 
 
 class ShiftNoteFilter(filters.FilterSet):
-    unread = filters.BooleanFilter(
-        method="filter_unread",
-        help_text="Only others' notes of the last 7 days that the user has not confirmed.",
+    recent = filters.BooleanFilter(
+        method="filter_recent", help_text="If true, only the notes of the last 7 days."
     )
 
-    def filter_unread(
-        self, notes: QuerySet[ShiftNote], name: str, unread: bool
+    def filter_recent(
+        self, notes: QuerySet[ShiftNote], name: str, is_recent: bool
     ) -> QuerySet[ShiftNote]:
-        if not unread:
-            return notes
-        user = self.request.user
-        recent_notes = notes.filter(created_at__gt=timezone.now() - UNREAD_NOTE_MAX_AGE)
-        return recent_notes.exclude(author=user).exclude(confirmations__user=user)
+        cutoff = timezone.now() - RECENT_NOTE_MAX_AGE
+        return notes.filter(created_at__gt=cutoff) if is_recent else notes

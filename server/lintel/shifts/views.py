@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from django.db.models import Prefetch
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
 from rest_framework.request import Request
@@ -8,15 +7,14 @@ from rest_framework.response import Response
 
 from lintel.shifts import services
 from lintel.shifts.filters import ShiftNoteFilter
-from lintel.shifts.models import ShiftNote, ShiftNoteConfirmation
+from lintel.shifts.models import ShiftNote
+from lintel.shifts.queries import select_shift_notes
 from lintel.shifts.serializers import NewShiftNoteSerializer, ShiftNoteSerializer
 from lintel.sites.viewsets import SiteScopedViewSet
 
 
 class ShiftNoteViewSet(SiteScopedViewSet[ShiftNote]):
-    queryset = ShiftNote.objects.select_related("author").prefetch_related(
-        Prefetch("confirmations", ShiftNoteConfirmation.objects.select_related("user"))
-    )
+    queryset = select_shift_notes()
     serializer_class = ShiftNoteSerializer
     filterset_class = ShiftNoteFilter
     ordering = ("-created_at", "-id")
@@ -36,5 +34,4 @@ class ShiftNoteViewSet(SiteScopedViewSet[ShiftNote]):
     @extend_schema(operation_id="confirmShiftNote", request=None)
     @action(detail=True, methods=["post"], url_path="confirm")
     def confirm_note(self, request: Request, pk: UUID) -> Response:
-        services.confirm_shift_note(pk, user=self.user)
-        return self.build_response(self.get_object())
+        return self.build_response(services.confirm_shift_note(pk, user=self.user))

@@ -6,7 +6,7 @@ from lintel.core.search import TRIGRAM_LENGTH, build_indexed_filter, split_searc
 from lintel.sites.models import Site
 from lintel.visits.identity import build_identifier_key, split_name_parts
 from lintel.visits.models import Visit
-from lintel.visits.queries import select_visits
+from lintel.visits.queries import exclude_cancelled, select_visits
 
 MAX_SUGGESTION_COUNT = 8
 # Bounds the work for a common name. More letters reach visitors beyond these visits.
@@ -20,8 +20,7 @@ def suggest_visitors(site: Site, search: str) -> list[Visit]:
         return []
 
     candidates = (
-        Visit.objects.filter(build_indexed_filter(words), site=site)
-        .exclude(state=Visit.State.CANCELLED)
+        exclude_cancelled(Visit.objects.filter(build_indexed_filter(words), site=site))
         .order_by("-current_until", "-id")
         .values_list("id", "visitor_name", "document")
     )

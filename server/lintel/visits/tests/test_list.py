@@ -78,6 +78,15 @@ def test_search_lists_current_visits_first(staff_client, site):
     assert list_names(staff_client, search="ana") == ["Ana Inside", "Ana Past"]
 
 
+def test_unit_filter_covers_history_of_that_unit(staff_client, site, unit):
+    VisitFactory(site=site, unit=unit, visitor_name="Past", state="left", start_at=LAST_YEAR)
+    VisitFactory(site=site, unit=unit, visitor_name="Current")
+    VisitFactory(site=site, unit=unit, visitor_name="Cancelled", state="cancelled")
+    VisitFactory(site=site, visitor_name="Other unit")
+
+    assert list_names(staff_client, unitId=unit.id) == ["Current", "Past"]
+
+
 def test_list_takes_two_queries(staff_client, site, django_assert_num_queries):
     VisitFactory.create_batch(3, site=site)
 
