@@ -43,3 +43,8 @@ export function isConnectionError(error: {code?: string}): boolean {
 export function isPermanentError({status}: ApiError): boolean {
   return status !== null && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
 }
+
+/** True if the user can repeat the request with an override. */
+export function isOverridableConflict({code}: {code?: string}): boolean {
+  return code === 'parking_conflict' || code === 'deny_list_match';
+}

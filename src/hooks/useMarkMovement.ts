@@ -1,23 +1,26 @@
 import {useTranslation} from 'react-i18next';
 
-import type {Visit} from '../api/generated';
+import {isOverridableConflict, type ApiError} from '../api/errors';
 import {useAppDispatch} from '../store/hooks';
 import {submitMovement} from '../store/queue/visitWrites';
 import {showErrorToast, showToast} from '../utils/toast';
-import type {Movement} from '../utils/visitState';
 
-type MarkMovement = (visit: Pick<Visit, 'id' | 'visitorName'>, movement: Movement) => Promise<void>;
+type MarkMovement = (...args: Parameters<typeof submitMovement>) => Promise<ApiError | undefined>;
 
-/** Returns a function that records an entry or exit and reports the outcome in a toast. */
+/**
+ * Returns a function that records an entry or exit and resolves to its error, if any. A toast
+ * reports every outcome but a conflict, which the caller shows.
+ */
 export function useMarkMovement(): MarkMovement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  return async (visit, movement) => {
-    const {error} = await dispatch(submitMovement(visit, movement));
-    if (error) {
-      showErrorToast(error);
-    } else {
+  return async (visit, movement, override) => {
+    const {error} = await dispatch(submitMovement(visit, movement, override));
+    if (!error) {
       showToast('success', t(`visits.${movement}.done`, {name: visit.visitorName}));
+    } else if (!isOverridableConflict(error)) {
+      showErrorToast(error);
     }
+    return error;
   };
 }

@@ -7,7 +7,8 @@ import {selectIsOffline} from '../store/slices/connectionSlice';
 import type {ListStatus} from '../types/listStatus';
 import {isHistorySearch} from '../utils/search';
 import {floorToMinute} from '../utils/siteTime';
-import {getVisitSection, searchVisits, type VisitSection} from '../utils/visitSections';
+import {searchVisitors} from '../utils/visitors';
+import {getVisitSection, type VisitSection} from '../utils/visitSections';
 import {useClock, useSiteToday} from './useClock';
 import {useCollectionStatus} from './useCollectionStatus';
 import {useDebouncedValue} from './useDebouncedValue';
@@ -41,7 +42,7 @@ export function useVisitList(search: string): VisitList {
       earlier: [],
     };
     const uncachedVisits = history.rows.filter(visit => !(visit.id in cachedVisitsById));
-    for (const visit of searchVisits([...cachedVisits, ...uncachedVisits], search)) {
+    for (const visit of searchVisitors([...cachedVisits, ...uncachedVisits], search)) {
       sections[getVisitSection(visit, nowMs, today)].push(visit);
     }
     return includesHistory ? sections : {...sections, earlier: []};

@@ -15,7 +15,7 @@ export type StackParams = {
   SignIn: undefined;
   NotConfigured: undefined;
   Home: NavigatorScreenParams<TabParams> | undefined;
-  NewVisit: undefined;
+  NewVisit: {visitor: Visit} | undefined;
   /** `visit` is the snapshot against which the form computes its changes. */
   EditVisit: {visit: Visit};
   VisitDetail: {visitId: string};

@@ -20,7 +20,7 @@ export function isHistorySearch(search: string): boolean {
 /** Creates a filter that ignores case, accents, punctuation and word order. */
 export function createSearchFilter<Row extends object>(
   getSearchedValues: (row: Row) => string[],
-): (rows: Row[], search: string) => Row[] {
+): <Match extends Row>(rows: Match[], search: string) => Match[] {
   // Rows are immutable, so each is normalized once rather than on every keystroke.
   const searchTextByRow = new WeakMap<Row, string>();
 

@@ -5,9 +5,11 @@ import type {Visit} from '../api/generated';
 import {HOUR_MS} from '../constants/timing';
 import {isValidPlate, MAX_PLATE_LENGTH, MIN_PLATE_LENGTH} from './plate';
 import {floorToMinute, toTimestamp} from './siteTime';
+import {MAX_VISIT_DURATION_MS} from './visitState';
 
 const DEFAULT_DURATION_MS = 2 * HOUR_MS;
-const MAX_VISIT_DURATION_MS = 24 * HOUR_MS;
+export const MAX_NAME_LENGTH = 120;
+export const MAX_DOCUMENT_LENGTH = 40;
 
 export type VisitFormValues = Pick<
   Visit,

@@ -1,6 +1,5 @@
 import type {Visit} from '../api/generated';
 import {HOUR_MS} from '../constants/timing';
-import {createSearchFilter} from './search';
 import type {SiteDay} from './siteTime';
 
 export const VISIT_SECTIONS = ['inside', 'today', 'upcoming', 'earlier'] as const;
@@ -8,11 +7,6 @@ export type VisitSection = (typeof VISIT_SECTIONS)[number];
 
 /** An expected visit stays under Today for this long after its end, also past midnight. */
 const LATE_ARRIVAL_WINDOW_MS = 6 * HOUR_MS;
-
-export const searchVisits = createSearchFilter<Visit>(visit => [
-  visit.visitorName,
-  visit.plateNorm,
-]);
 
 export function getVisitSection(visit: Visit, nowMs: number, today: SiteDay): VisitSection {
   if (visit.state === 'inside') {

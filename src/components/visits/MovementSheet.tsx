@@ -1,10 +1,13 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {isOverridableConflict, type ApiError} from '../../api/errors';
 import type {Visit} from '../../api/generated';
 import {useMarkMovement} from '../../hooks/useMarkMovement';
 import {MOVEMENT_ICONS, type Movement} from '../../utils/visitState';
-import {ConfirmSheet} from '../common/ConfirmSheet';
+import {AppText} from '../common/AppText';
+import {Button} from '../common/Button';
+import {ConflictSheet, type ConflictOverride} from './ConflictSheet';
 import {ParkingSummary} from './ParkingSummary';
 
 export interface MovementPrompt {
@@ -19,15 +22,34 @@ export function MovementSheet({
 }: MovementPrompt & {onClose(): void}): ReactElement {
   const {t} = useTranslation();
   const markMovement = useMarkMovement();
-  return (
-    <ConfirmSheet
-      icon={MOVEMENT_ICONS[movement]}
-      title={visit.visitorName}
-      message={t(`visits.${movement}.question`, {unit: visit.unitLabel})}
-      confirmLabel={t(`visits.${movement}.action`)}
-      onConfirm={() => markMovement(visit, movement).then(onClose)}
-      onClose={onClose}>
+  const [conflict, setConflict] = useState<ApiError>();
+
+  async function confirmMovement(override?: ConflictOverride): Promise<void> {
+    const error = await markMovement(visit, movement, override);
+    if (error && isOverridableConflict(error)) {
+      setConflict(error);
+    } else {
+      onClose();
+    }
+  }
+
+  const question = (
+    <>
+      <AppText color="secondary">
+        {t(`visits.${movement}.question`, {unit: visit.unitLabel})}
+      </AppText>
       {visit.needsParking && <ParkingSummary visit={visit} />}
-    </ConfirmSheet>
+      <Button label={t(`visits.${movement}.action`)} onPress={() => confirmMovement()} />
+      <Button label={t('common.cancel')} variant="neutral" onPress={onClose} />
+    </>
+  );
+  return (
+    <ConflictSheet
+      initialSheet={{icon: MOVEMENT_ICONS[movement], title: visit.visitorName, children: question}}
+      conflict={conflict}
+      times={visit}
+      onOverride={confirmMovement}
+      onClose={onClose}
+    />
   );
 }

@@ -2,6 +2,7 @@ import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 
+import {MAX_DOCUMENT_LENGTH} from '../../utils/visitForm';
 import {Card} from '../common/Card';
 import {TextField} from '../common/TextField';
 
@@ -16,7 +17,7 @@ export function OptionalVisitFields(): ReactElement {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        maxLength={40}
+        maxLength={MAX_DOCUMENT_LENGTH}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => reasonInput.current?.focus()}

@@ -7,8 +7,8 @@ import {toTimestamp} from '../../utils/siteTime';
 import {getDurationMs, type VisitFormValues} from '../../utils/visitForm';
 import {Card} from '../common/Card';
 import {DateTimeField} from '../common/DateTimeField';
-import {TextField} from '../common/TextField';
 import {Toggle} from '../common/Toggle';
+import {SuggestingField} from './SuggestingField';
 
 export function TimeAndParkingFields(): ReactElement {
   const {t} = useTranslation();
@@ -45,13 +45,11 @@ export function TimeAndParkingFields(): ReactElement {
         onChange={needsParking => setFieldValue('needsParking', needsParking)}
       />
       {values.needsParking && (
-        <TextField
+        <SuggestingField
           name="plate"
           label={t('visitForm.plate')}
           autoFocus={values.plate === ''}
           autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
           maxLength={20}
           returnKeyType="done"
         />

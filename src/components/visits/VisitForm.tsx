@@ -3,23 +3,21 @@ import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View, type ScrollView} from 'react-native';
 
-import type {ApiError} from '../../api/errors';
+import {isOverridableConflict, type ApiError} from '../../api/errors';
 import {useClock} from '../../hooks/useClock';
 import {getErrorMessage, getFieldErrors} from '../../utils/errorMessages';
-import type {ParkingConflict} from '../../utils/parkingStatus';
 import {buildVisitSchema, normalizeVisitForm, type VisitFormValues} from '../../utils/visitForm';
 import {Button} from '../common/Button';
 import {DiscardGuard} from '../common/DiscardGuard';
 import {Notice} from '../common/Notice';
 import {Screen} from '../common/Screen';
+import {ConflictSheet, type ConflictOverride} from './ConflictSheet';
 import {OptionalVisitFields} from './OptionalVisitFields';
-import {ParkingWarningSheet} from './ParkingWarningSheet';
 import {TimeAndParkingFields} from './TimeAndParkingFields';
 import {VisitorFields} from './VisitorFields';
 
-export interface SaveOptions {
+export interface SaveOptions extends ConflictOverride {
   marksEntry: boolean;
-  acceptedParkingIssue?: ParkingConflict;
 }
 
 export type SaveError = Partial<ApiError> | undefined;
@@ -73,7 +71,7 @@ export function VisitForm({
 
   const footer = (
     <>
-      {saveError && !saveError.parkingIssue && (
+      {saveError && !isOverridableConflict(saveError) && (
         <Notice tone="danger" message={getErrorMessage(saveError)}>
           {!saveError.fields && (
             <Button
@@ -107,21 +105,16 @@ export function VisitForm({
   return (
     <FormikProvider value={form}>
       <Screen title={title} footer={footer} scrollRef={scrollView}>
-        <VisitorFields autoFocus={initialValues.visitorName === ''} />
+        <VisitorFields />
         {canReschedule && <TimeAndParkingFields />}
         <OptionalVisitFields />
       </Screen>
-      {saveError?.parkingIssue && (
-        <ParkingWarningSheet
-          conflict={saveError.parkingIssue}
-          startAt={form.values.startAt}
-          endAt={form.values.endAt}
-          onSaveWithoutParking={() =>
-            submitForm({...saveOptions.current, acceptedParkingIssue: saveError.parkingIssue})
-          }
-          onClose={() => setSaveError(undefined)}
-        />
-      )}
+      <ConflictSheet
+        conflict={saveError}
+        times={form.values}
+        onOverride={override => submitForm({...saveOptions.current, ...override})}
+        onClose={() => setSaveError(undefined)}
+      />
       <DiscardGuard />
     </FormikProvider>
   );

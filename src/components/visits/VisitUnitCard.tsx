@@ -4,11 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
 import type {Visit} from '../../api/generated';
-import {useSiteToday} from '../../hooks/useClock';
 import {units} from '../../store/collections/units';
 import {useAppSelector} from '../../store/hooks';
-import {formatDayAndTime, formatTime} from '../../utils/siteTime';
-import {joinDetails} from '../../utils/text';
 import {getUnitContactName} from '../../utils/unitSearch';
 import {Card} from '../common/Card';
 import {Notice} from '../common/Notice';
@@ -18,12 +15,10 @@ import {CallResidentButton} from '../units/CallResidentButton';
 export function VisitUnitCard({visit}: {visit: Visit}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const today = useSiteToday();
   const unit = useAppSelector(units.selectRowsById)[visit.unitId];
   const callableResidents = unit?.residents.filter(({phone}) => phone !== '') ?? [];
   const resident =
     callableResidents.find(({name}) => name === unit?.contactName) ?? callableResidents[0];
-  const schedule = `${formatDayAndTime(visit.startAt, today)}–${formatTime(visit.endAt, today.timezone)}`;
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-2">
@@ -34,7 +29,7 @@ export function VisitUnitCard({visit}: {visit: Visit}): ReactElement {
           <SummaryRow
             icon="home-outline"
             title={t('common.unit', {label: visit.unitLabel})}
-            detail={joinDetails(resident?.name ?? (unit && getUnitContactName(unit)), schedule)}
+            detail={resident?.name ?? (unit && getUnitContactName(unit))}
           />
         </Pressable>
         {resident && <CallResidentButton resident={resident} />}

@@ -10,6 +10,8 @@ import {Icon} from '../common/Icon';
 import {IconText} from '../common/IconText';
 import {ProgressSteps} from '../common/ProgressSteps';
 import {NotSentBadge} from '../offline/NotSentBadge';
+import {PreApprovedBadge} from './PreApprovedBadge';
+import {VisitSchedule} from './VisitSchedule';
 import {VisitStateBadge} from './VisitStateBadge';
 
 const STEPS = [
@@ -27,20 +29,22 @@ export function VisitorCard({visit}: {visit: Visit}): ReactElement {
           {visit.visitorName || t('visits.erasedName')}
         </AppText>
         <NotSentBadge subjectId={visit.id} />
+        <PreApprovedBadge visit={visit} />
         <VisitStateBadge visit={visit} />
       </View>
       <AppText variant="detail">
         {joinDetails(t(`visits.kind.${visit.kind}`), visit.reason)}
       </AppText>
       {visit.document !== '' && <MaskedDocument document={visit.document} />}
-      {visit.state !== 'cancelled' && (
-        <View className="pt-3">
+      <View className="gap-3 pt-3">
+        {visit.state !== 'cancelled' && (
           <ProgressSteps
             steps={STEPS.map(({state, icon}) => ({icon, label: t(`visits.state.${state}`)}))}
             currentIndex={STEPS.findIndex(({state}) => state === visit.state)}
           />
-        </View>
-      )}
+        )}
+        <VisitSchedule visit={visit} />
+      </View>
     </Card>
   );
 }

@@ -35,6 +35,17 @@ export const visits = {
     confirm: 'Delete',
     done: 'Visit deleted',
   },
+  preApproved: 'Pre-approved',
+  registerAgain: 'Register again',
+  extend: {
+    action: 'Extend',
+    title: 'Extend visit',
+    question: 'How long is the visitor staying?',
+    until: 'Until {{time}}',
+    done: 'Extended until {{time}}',
+    limitReached:
+      'A visit can last 24 hours at most. Mark the exit and register the visitor again.',
+  },
   timeline: {
     title: 'Timeline',
     registered: 'Registered',
@@ -58,6 +69,7 @@ export const visitForm = {
   needsParking: 'Needs parking',
   plate: 'Licence plate',
   saveAndEnter: 'Save and mark entry',
+  preApproved: 'Pre-approved for this unit at this time.',
   errors: {
     name: 'Enter the visitor’s name.',
     plate: 'Enter {{min}} to {{max}} letters and digits.',
@@ -99,4 +111,14 @@ export const parking = {
         'The server did not confirm a space. You can save the visit now and retry parking when the connection is back.',
     },
   },
+};
+
+export const denyList = {
+  title: 'On the deny list',
+  message:
+    'This visitor should not be let in. If you allow it anyway, an incident is raised with your note.',
+  note: 'Why are you letting them in?',
+  noteRequired: 'Write the reason.',
+  refuse: 'Do not let in',
+  override: 'Allow and report',
 };

@@ -35,6 +35,17 @@ export const visits = {
     confirm: 'Eliminar',
     done: 'Visita eliminada',
   },
+  preApproved: 'Autorizada',
+  registerAgain: 'Registrar de nuevo',
+  extend: {
+    action: 'Extender',
+    title: 'Extender visita',
+    question: '¿Hasta cuándo se queda la visita?',
+    until: 'Hasta {{time}}',
+    done: 'Extendida hasta {{time}}',
+    limitReached:
+      'Una visita puede durar 24 horas como máximo. Marca la salida y regístrala de nuevo.',
+  },
   timeline: {
     title: 'Historial',
     registered: 'Registrada',
@@ -61,6 +72,7 @@ export const visitForm = {
   needsParking: 'Necesita estacionamiento',
   plate: 'Placa',
   saveAndEnter: 'Guardar y marcar entrada',
+  preApproved: 'Tiene autorización para esta unidad a esta hora.',
   errors: {
     name: 'Escribe el nombre de la visita.',
     plate: 'Escribe de {{min}} a {{max}} letras y números.',
@@ -102,4 +114,14 @@ export const parking = {
         'El servidor no confirmó un espacio. Puedes guardar la visita ahora y reintentar cuando vuelva la conexión.',
     },
   },
+};
+
+export const denyList = {
+  title: 'Acceso restringido',
+  message:
+    'Esta persona no debe entrar. Si lo permites de todos modos, se abrirá un incidente con tu nota.',
+  note: '¿Por qué la dejas entrar?',
+  noteRequired: 'Escribe el motivo.',
+  refuse: 'No dejar entrar',
+  override: 'Permitir e informar',
 };

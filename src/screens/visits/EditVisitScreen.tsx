@@ -16,13 +16,13 @@ export function EditVisitScreen({navigation, route}: ScreenProps<'EditVisit'>): 
 
   async function saveVisit(
     values: VisitFormValues,
-    {acceptedParkingIssue}: SaveOptions,
+    {acceptedParkingIssue, denyListOverrideNote}: SaveOptions,
   ): Promise<SaveError> {
     // Sending only the changed fields keeps what another phone edited in the meantime.
     const changes = pickChangedValues(initialValues, values);
     const {error} = await updateVisit({
       id: visit.id,
-      patchedVisitFieldsRequest: {...changes, acceptedParkingIssue},
+      patchedVisitFieldsRequest: {...changes, acceptedParkingIssue, denyListOverrideNote},
     });
     if (error) {
       return error;

@@ -9,20 +9,24 @@ import {submitNewVisit} from '../../store/queue/visitWrites';
 import {getServerTimeMs} from '../../store/sessionThunks';
 import type {ScreenProps} from '../../types/routes';
 import {buildEmptyVisitForm, type VisitFormValues} from '../../utils/visitForm';
+import {fillVisitForm} from '../../utils/visitors';
 
-export function NewVisitScreen({navigation}: ScreenProps<'NewVisit'>): ReactElement {
+export function NewVisitScreen({navigation, route}: ScreenProps<'NewVisit'>): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const markMovement = useMarkMovement();
   // Every attempt of this form sends the same id, so a lost response cannot duplicate the visit.
   const [id] = useState(() => generateUuid());
-  const [initialValues] = useState(() => buildEmptyVisitForm(dispatch(getServerTimeMs())));
+  const [initialValues] = useState(() => {
+    const emptyForm = buildEmptyVisitForm(dispatch(getServerTimeMs()));
+    return route.params ? fillVisitForm(emptyForm, route.params.visitor) : emptyForm;
+  });
 
   async function saveVisit(
     values: VisitFormValues,
-    {marksEntry, acceptedParkingIssue}: SaveOptions,
+    {marksEntry, ...override}: SaveOptions,
   ): Promise<SaveError> {
-    const {error} = await dispatch(submitNewVisit({id, ...values, acceptedParkingIssue}));
+    const {error} = await dispatch(submitNewVisit({id, ...values, ...override}));
     if (error) {
       return error;
     }

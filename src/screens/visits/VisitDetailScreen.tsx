@@ -7,18 +7,17 @@ import {IconButton} from '../../components/common/IconButton';
 import {QueryFallback} from '../../components/common/QueryFallback';
 import {Screen} from '../../components/common/Screen';
 import {DeleteVisitButton} from '../../components/visits/DeleteVisitButton';
+import {MovementButton} from '../../components/visits/MovementButton';
 import {VisitorCard} from '../../components/visits/VisitorCard';
 import {VisitParkingCard} from '../../components/visits/VisitParkingCard';
 import {VisitTimeline} from '../../components/visits/VisitTimeline';
 import {VisitUnitCard} from '../../components/visits/VisitUnitCard';
-import {useMarkMovement} from '../../hooks/useMarkMovement';
 import {useVisit} from '../../hooks/useVisit';
 import type {ScreenProps} from '../../types/routes';
-import {getNextMovement, MOVEMENT_ICONS} from '../../utils/visitState';
+import {getNextMovement} from '../../utils/visitState';
 
 export function VisitDetailScreen({navigation, route}: ScreenProps<'VisitDetail'>): ReactElement {
   const {t} = useTranslation();
-  const markMovement = useMarkMovement();
   const {visit, error, refetch} = useVisit(route.params.visitId);
   if (!visit) {
     return (
@@ -36,15 +35,18 @@ export function VisitDetailScreen({navigation, route}: ScreenProps<'VisitDetail'
       onPress={() => navigation.navigate('EditVisit', {visit})}
     />
   );
-  const footer = movement && (
+  const footer = movement ? (
     <>
-      <Button
-        icon={MOVEMENT_ICONS[movement]}
-        label={t(`visits.${movement}.action`)}
-        onPress={() => markMovement(visit, movement)}
-      />
+      <MovementButton visit={visit} movement={movement} />
       <OpenLinkedDoorButton needsParking={visit.needsParking} />
     </>
+  ) : (
+    <Button
+      variant="outline"
+      icon="account-plus-outline"
+      label={t('visits.registerAgain')}
+      onPress={() => navigation.push('NewVisit', {visitor: visit})}
+    />
   );
 
   return (

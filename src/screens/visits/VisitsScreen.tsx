@@ -59,13 +59,33 @@ export function VisitsScreen(): ReactElement {
             <SearchInput placeholder={t('visits.search')} value={search} onChangeText={setSearch} />
           </View>
           <IconButton
+            variant="tinted"
+            icon="qrcode-scan"
+            label={t('pass.title')}
+            onPress={() => navigation.navigate('ScanPass')}
+          />
+          <IconButton
             variant="primary"
             icon="plus"
             label={t('visits.new')}
             onPress={openNewVisit}
           />
         </View>
-        <ChipGroup options={filterOptions} selectedValue={stateFilter} onSelect={setStateFilter} />
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <ChipGroup
+              options={filterOptions}
+              selectedValue={stateFilter}
+              onSelect={setStateFilter}
+            />
+          </View>
+          <IconButton
+            variant="link"
+            icon="alpha-p-box-outline"
+            label={t('parking.title')}
+            onPress={() => navigation.navigate('Parking')}
+          />
+        </View>
       </View>
       <RowList
         items={items}

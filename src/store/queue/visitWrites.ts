@@ -1,6 +1,6 @@
 import {v4 as generateUuid} from 'uuid';
 
-import type {NewVisitRequest, Visit} from '../../api/generated';
+import type {EntryRequest, NewVisitRequest, Visit} from '../../api/generated';
 import type {Movement} from '../../utils/visitState';
 import type {AppThunk} from '../types';
 import {submitWrite, type SubmitResult} from './submitWrite';
@@ -23,6 +23,7 @@ export function submitNewVisit(
 export function submitMovement(
   visit: Pick<Visit, 'id' | 'visitorName'>,
   movement: Movement,
+  override?: Pick<EntryRequest, 'denyListOverrideNote'>,
 ): AppThunk<Promise<SubmitResult>> {
   return dispatch =>
     dispatch(
@@ -30,7 +31,7 @@ export function submitMovement(
         kind: movement === 'entry' ? 'markEntry' : 'markExit',
         subjectId: visit.id,
         subjectName: visit.visitorName,
-        body: {...dispatch(getWriteOrigin()), eventId: generateUuid()},
+        body: {...dispatch(getWriteOrigin()), ...override, eventId: generateUuid()},
       }),
     );
 }

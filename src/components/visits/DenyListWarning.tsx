@@ -1,0 +1,39 @@
+import {FormikProvider, useFormik} from 'formik';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import * as yup from 'yup';
+
+import {AppText} from '../common/AppText';
+import {Button} from '../common/Button';
+import {Notice} from '../common/Notice';
+import {TextField} from '../common/TextField';
+
+interface DenyListWarningProps {
+  reasons: string[];
+  onOverride(note: string): Promise<unknown>;
+  onClose(): void;
+}
+
+export function DenyListWarning({
+  reasons,
+  onOverride,
+  onClose,
+}: DenyListWarningProps): ReactElement {
+  const {t} = useTranslation();
+  const form = useFormik({
+    initialValues: {note: ''},
+    validationSchema: yup.object({note: yup.string().trim().required(t('denyList.noteRequired'))}),
+    onSubmit: ({note}) => onOverride(note.trim()),
+  });
+  return (
+    <FormikProvider value={form}>
+      {reasons.map(reason => (
+        <Notice key={reason} tone="danger" message={reason} />
+      ))}
+      <AppText color="secondary">{t('denyList.message')}</AppText>
+      <TextField name="note" label={t('denyList.note')} maxLength={500} returnKeyType="done" />
+      <Button label={t('denyList.refuse')} onPress={onClose} />
+      <Button variant="dangerLink" label={t('denyList.override')} onPress={form.submitForm} />
+    </FormikProvider>
+  );
+}
