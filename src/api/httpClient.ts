@@ -10,7 +10,10 @@ export interface ClockOffsetBounds {
   maxMs: number;
 }
 
-export interface ApiRequest extends Pick<AxiosRequestConfig, 'method' | 'responseType' | 'signal'> {
+export interface ApiRequest extends Pick<
+  AxiosRequestConfig,
+  'method' | 'responseType' | 'signal' | 'timeout'
+> {
   url: string;
   params?: object;
   headers?: Record<string, string>;
@@ -48,17 +51,19 @@ export class HttpClient {
     const sentAtMs = Date.now();
     try {
       const response = await axios.request<Data>({
+        timeout: REQUEST_TIMEOUT_MS,
         ...config,
         baseURL: this.callbacks.getServerUrl(),
         data: body,
-        timeout: REQUEST_TIMEOUT_MS,
       });
       this.callbacks.onReachabilityMeasured(true);
       this.measureClockOffset(response.headers['x-server-time'], sentAtMs);
       return {data: response.data};
     } catch (cause) {
       const error = toApiError(cause);
-      if (isConnectionError(error)) {
+      // An upload has its own timeout, which a slow link exceeds while the server is reachable.
+      const isUploadTimeout = error.code === 'timeout' && config.timeout !== undefined;
+      if (isConnectionError(error) && !isUploadTimeout) {
         this.callbacks.onReachabilityMeasured(false);
       }
       return {error};
