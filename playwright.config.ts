@@ -43,6 +43,7 @@ export default defineConfig({
     locale: 'en-GB',
     // Differs from the test sites' zone, so a time shown in the phone's zone fails a test.
     timezoneId: 'Asia/Tokyo',
+    permissions: ['camera', 'microphone'],
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),

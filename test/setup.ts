@@ -1,3 +1,5 @@
+import {setMaxListeners} from 'node:events';
+
 import {i18n} from '../src/i18n';
 import {storage} from '../src/store/storage';
 import {NOW} from './factories';
@@ -13,6 +15,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('socket.io-client', () => ({io: jest.fn()}));
+
+// Every site listener subscribes to one AbortSignal, which exceeds Node's warning threshold.
+setMaxListeners(50);
 
 beforeEach(async () => {
   jest.useFakeTimers({now: new Date(NOW)});
