@@ -1,25 +1,41 @@
 import type {Package, Unit} from '../api/generated';
-import {createSearchFilter, splitSearchWords} from './search';
+import {createSearchFilter} from './search';
+import {normalizeTrackingNumber} from './trackingNumber';
+
+export function getStateChangeTime(parcel: Package): string {
+  return parcel.deliveredAt ?? parcel.receivedAt;
+}
 
 /** Returns `packages` in the server's order: latest arrival or hand-over first. */
 export function sortPackages(packages: Package[]): Package[] {
   return packages
-    .map(parcel => ({parcel, changedAtMs: Date.parse(parcel.deliveredAt ?? parcel.receivedAt)}))
+    .map(parcel => ({parcel, changedAtMs: Date.parse(getStateChangeTime(parcel))}))
     .sort((first, second) => second.changedAtMs - first.changedAtMs)
     .map(({parcel}) => parcel);
+}
+
+export function findUnitByLabel(unitsById: Record<string, Unit>, search: string): Unit | undefined {
+  const label = search.trim().toLowerCase();
+  return Object.values(unitsById).find(unit => unit.label.toLowerCase() === label);
+}
+
+export function filterByTrackingNumber(packages: Package[], trackingNumber: string): Package[] {
+  const number = normalizeTrackingNumber(trackingNumber);
+  return number === ''
+    ? []
+    : packages.filter(parcel => normalizeTrackingNumber(parcel.trackingNumber) === number);
 }
 
 /** Creates a filter with the server's rule: a search that equals a unit's label selects that unit. */
 export function createPackageFilter(
   unitsById: Record<string, Unit>,
 ): (packages: Package[], search: string) => Package[] {
-  const unitLabels = new Set(Object.values(unitsById).map(unit => unit.label.toLowerCase()));
   const filterByText = createSearchFilter<Package>(parcel => {
     const unit = unitsById[parcel.unitId];
     return [
       parcel.unitLabel,
       ...(unit ? listResidentNames(unit) : []),
-      splitSearchWords(parcel.trackingNumber).join(''),
+      normalizeTrackingNumber(parcel.trackingNumber),
       parcel.carrier,
       parcel.description,
       parcel.receivedBy,
@@ -27,9 +43,9 @@ export function createPackageFilter(
   });
 
   return (packages, search) => {
-    const label = search.trim().toLowerCase();
-    return unitLabels.has(label)
-      ? packages.filter(parcel => parcel.unitLabel.toLowerCase() === label)
+    const unit = findUnitByLabel(unitsById, search);
+    return unit
+      ? packages.filter(parcel => parcel.unitId === unit.id)
       : filterByText(packages, search);
   };
 }

@@ -10,9 +10,9 @@ import {selectHasQueuedWrite} from '../../store/queue/selectors';
 import {formatInstant} from '../../utils/siteTime';
 import {joinDetails} from '../../utils/text';
 import {AppText} from '../common/AppText';
-import {Badge} from '../common/Badge';
 import {Card} from '../common/Card';
 import {NotSentBadge} from '../offline/NotSentBadge';
+import {PackageStateBadge} from './PackageStateBadge';
 import {PackageThumbnail} from './PackageThumbnail';
 
 export const PackageCard = memo(({parcel}: {parcel: Package}): ReactElement => {
@@ -36,10 +36,7 @@ export const PackageCard = memo(({parcel}: {parcel: Package}): ReactElement => {
           {hasQueuedWrite ? (
             <NotSentBadge subjectId={parcel.id} />
           ) : (
-            <Badge
-              label={t(`packages.states.${parcel.state}`)}
-              tone={isDelivered ? 'success' : 'info'}
-            />
+            <PackageStateBadge state={parcel.state} />
           )}
         </View>
         {summary !== '' && (

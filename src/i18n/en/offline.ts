@@ -1,1 +1,48 @@
-export const offline = {notSent: 'Not sent yet'};
+export const offline = {
+  notSent: 'Not sent yet',
+  title: 'Changes to send',
+  edit: 'Edit',
+  editHandOver: 'Edit hand-over',
+  banner: {
+    offline: 'No connection. Visits and packages still work.',
+    waiting_one: '{{count}} change will be sent when you reconnect',
+    waiting_other: '{{count}} changes will be sent when you reconnect',
+    sending_one: 'Sending {{count}} change',
+    sending_other: 'Sending {{count}} changes',
+    needsReview_one: '{{count}} change needs review',
+    needsReview_other: '{{count}} changes need review',
+  },
+  sections: {review: 'Needs review', waiting: 'Waiting to be sent'},
+  empty: {
+    title: 'Everything is sent',
+    message: 'Whatever you save without a connection waits here, and is sent by itself.',
+  },
+  writes: {
+    createVisit: 'Visit of {{name}}',
+    markEntry: 'Entry of {{name}}',
+    markExit: 'Exit of {{name}}',
+    createPackage: 'Package for unit {{name}}',
+    uploadPhoto: 'Photo for unit {{name}}',
+    handOverPackage: 'Hand-over to unit {{name}}',
+    logOpenFailure: 'Failed opening of {{name}}',
+  },
+  reasons: {
+    blocked: 'Waiting for a change that needs review',
+    offline: 'Waiting for a connection',
+    unconfirmed: 'It may have arrived. It will be confirmed when you reconnect.',
+    retrying: 'Retrying by itself. Last attempt: {{cause}}',
+    sending: 'Sending',
+    queued: 'Waiting for its turn',
+  },
+  rejections: {
+    unitId: 'This unit is no longer active. Edit the change and choose another.',
+    recordedBy: 'The person who saved this no longer works here. Retry sends it in your name.',
+  },
+  discard: {
+    title: 'Discard this change?',
+    message: 'It exists only on this phone and cannot be recovered.',
+    confirm: 'Discard change',
+    cascade_one: '{{count}} other change depends on it and will be discarded too.',
+    cascade_other: '{{count}} other changes depend on it and will be discarded too.',
+  },
+};

@@ -3,11 +3,12 @@ export const packages = {
   edit: 'Edit package',
   title: 'Package',
   search: 'Unit or resident',
-  scanToFind: 'Scan a label to find its package',
+  scanToFind: 'Find by barcode',
+  scanHint: 'Point at the label’s tracking barcode.',
   states: {received: 'Received', delivered: 'Delivered'},
   filters: {received: 'Pending {{total}}', delivered: 'Delivered'},
   deliveredOffline: 'Earlier deliveries need a connection.',
-  trackingNumber: 'Tracking number {{number}}',
+  noCarrier: 'No carrier',
   storedAt: 'Stored at {{location}}',
   timeline: {title: 'Timeline', received: 'Received at the desk', delivered: 'Handed to {{name}}'},
   empty: {
@@ -26,13 +27,13 @@ export const packages = {
 
 export const packageForm = {
   carrier: 'Carrier',
+  carrierExample: 'Carrier’s name',
   description: 'Description',
-  descriptionExample: 'Small box',
+  descriptionExample: 'For example, small box',
   storageLocation: 'Stored at',
-  storageLocationExample: 'Shelf B2',
+  storageLocationExample: 'For example, shelf B2',
   trackingNumber: 'Tracking number',
   scan: 'Scan the label',
-  notTrackingNumber: 'That is not a tracking barcode. Try another one on the label.',
   duplicate: 'A package with this number is already waiting for unit {{unit}}.',
   saveAndAdd: 'Save and add another',
   sent: 'Package saved for unit {{unit}}',
@@ -53,6 +54,7 @@ export const packagePhoto = {
 
 export const packageHandOver = {
   action: 'Hand over',
+  actionFor: 'Hand over to {{name}}',
   title: 'Hand over to unit {{unit}}',
   residents: 'Tap who is collecting',
   otherReceiver: 'Someone else',

@@ -1,1 +1,48 @@
-export const offline = {notSent: 'Sin enviar'};
+export const offline = {
+  notSent: 'Sin enviar',
+  title: 'Cambios por enviar',
+  edit: 'Editar',
+  editHandOver: 'Editar entrega',
+  banner: {
+    offline: 'Sin conexión. Visitas y paquetes siguen funcionando.',
+    waiting_one: '{{count}} cambio se enviará al volver la conexión',
+    waiting_other: '{{count}} cambios se enviarán al volver la conexión',
+    sending_one: 'Enviando {{count}} cambio',
+    sending_other: 'Enviando {{count}} cambios',
+    needsReview_one: '{{count}} cambio necesita revisión',
+    needsReview_other: '{{count}} cambios necesitan revisión',
+  },
+  sections: {review: 'Por revisar', waiting: 'En espera'},
+  empty: {
+    title: 'Todo está enviado',
+    message: 'Lo que guardes sin conexión espera aquí y se envía solo.',
+  },
+  writes: {
+    createVisit: 'Visita de {{name}}',
+    markEntry: 'Entrada de {{name}}',
+    markExit: 'Salida de {{name}}',
+    createPackage: 'Paquete para la unidad {{name}}',
+    uploadPhoto: 'Foto para la unidad {{name}}',
+    handOverPackage: 'Entrega a la unidad {{name}}',
+    logOpenFailure: 'Apertura fallida de {{name}}',
+  },
+  reasons: {
+    blocked: 'Espera un cambio que necesita revisión',
+    offline: 'Esperando conexión',
+    unconfirmed: 'Puede que haya llegado. Se confirmará al volver la conexión.',
+    retrying: 'Se reintenta solo. Último intento: {{cause}}',
+    sending: 'Enviando',
+    queued: 'Esperando su turno',
+  },
+  rejections: {
+    unitId: 'Esta unidad ya no está activa. Edita el cambio y elige otra.',
+    recordedBy: 'Quien guardó esto ya no trabaja aquí. Al reintentar se envía a tu nombre.',
+  },
+  discard: {
+    title: '¿Descartar este cambio?',
+    message: 'Solo existe en este teléfono y no se podrá recuperar.',
+    confirm: 'Descartar cambio',
+    cascade_one: 'También se descartará {{count}} cambio que depende de este.',
+    cascade_other: 'También se descartarán {{count}} cambios que dependen de este.',
+  },
+};

@@ -3,11 +3,12 @@ export const packages = {
   edit: 'Editar paquete',
   title: 'Paquete',
   search: 'Unidad o residente',
-  scanToFind: 'Escanear una etiqueta para buscar su paquete',
+  scanToFind: 'Buscar por código',
+  scanHint: 'Apunta al código de seguimiento de la etiqueta.',
   states: {received: 'Recibido', delivered: 'Entregado'},
   filters: {received: 'Pendientes {{total}}', delivered: 'Entregados'},
   deliveredOffline: 'Las entregas anteriores necesitan conexión.',
-  trackingNumber: 'Número de seguimiento {{number}}',
+  noCarrier: 'Sin transportista',
   storedAt: 'Guardado en {{location}}',
   timeline: {
     title: 'Historial',
@@ -33,13 +34,13 @@ export const packages = {
 
 export const packageForm = {
   carrier: 'Transportista',
+  carrierExample: 'Nombre del transportista',
   description: 'Descripción',
-  descriptionExample: 'Caja pequeña',
+  descriptionExample: 'Por ejemplo, caja pequeña',
   storageLocation: 'Guardado en',
-  storageLocationExample: 'Estante B2',
+  storageLocationExample: 'Por ejemplo, estante B2',
   trackingNumber: 'Número de seguimiento',
   scan: 'Escanear la etiqueta',
-  notTrackingNumber: 'Ese código no es de seguimiento. Prueba con otro de la etiqueta.',
   duplicate: 'Ya hay un paquete pendiente con este número para la unidad {{unit}}.',
   saveAndAdd: 'Guardar y agregar otro',
   sent: 'Paquete guardado para la unidad {{unit}}',
@@ -60,6 +61,7 @@ export const packagePhoto = {
 
 export const packageHandOver = {
   action: 'Entregar',
+  actionFor: 'Entregar a {{name}}',
   title: 'Entregar a la unidad {{unit}}',
   residents: 'Toca a quien retira',
   otherReceiver: 'Otra persona',

@@ -1,10 +1,39 @@
-import {pendingPackages} from '../collections/packages';
+import {api} from '../../api/generated';
+import {cachePackage, pendingPackages} from '../collections/packages';
 import {persistCollection} from '../collections/persistence';
+import {storage} from '../storage';
 import type {SiteContext} from '../types';
 
 export function startPackagesListener(context: SiteContext): void {
+  const {dispatch, socket} = context;
   persistCollection(pendingPackages, context);
-  context.socket.on('package_updated', parcel =>
-    context.dispatch(pendingPackages.upsertRow(parcel)),
-  );
+  persistRecentCarriers(context);
+  socket.on('package_updated', parcel => dispatch(cachePackage(parcel)));
+}
+
+async function persistRecentCarriers({
+  dispatch,
+  signal,
+  siteKey,
+  startListening,
+}: SiteContext): Promise<void> {
+  const key = `carriers:${siteKey}`;
+  const {getRecentCarriers} = api.endpoints;
+
+  const storedJson = await storage.getItem(key).catch(() => null);
+  if (signal.aborted) {
+    return;
+  }
+  if (storedJson !== null) {
+    const value = JSON.parse(storedJson);
+    dispatch(
+      api.util.upsertQueryEntries([{endpointName: 'getRecentCarriers', arg: undefined, value}]),
+    );
+  }
+  startListening({
+    matcher: getRecentCarriers.matchFulfilled,
+    effect: ({payload}) => storage.setItem(key, JSON.stringify(payload)),
+  });
+  const subscription = dispatch(getRecentCarriers.initiate(undefined, {forceRefetch: true}));
+  signal.addEventListener('abort', () => subscription.unsubscribe());
 }

@@ -1,8 +1,9 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {selectQueueEntries} from '../slices/queueSlice';
+import {selectIsOffline} from '../slices/connectionSlice';
+import {selectQueueEntries, selectRetryError} from '../slices/queueSlice';
 import type {RootState} from '../types';
-import {isPrerequisite} from './rules';
+import {isCreateEntry, isPhotoEntry, isPrerequisite} from './rules';
 import type {QueueEntry} from './types';
 
 export const selectRejectedEntries = createSelector([selectQueueEntries], entries =>
@@ -24,6 +25,13 @@ export function selectEntry(state: RootState, sequence: number): QueueEntry | un
   return selectQueueEntries(state).find(entry => entry.sequence === sequence);
 }
 
+/** Returns the entry that creates the row `subjectId`, if the server has yet to confirm it. */
+export function selectCreateEntry(state: RootState, subjectId: string): QueueEntry | undefined {
+  return selectQueueEntries(state).find(
+    entry => entry.write.subjectId === subjectId && isCreateEntry(entry),
+  );
+}
+
 export function selectHasQueuedWrite(state: RootState, subjectId: string): boolean {
   return selectQueueEntries(state).some(entry => entry.write.subjectId === subjectId);
 }
@@ -38,3 +46,35 @@ export const selectQueuedPhotoNames = createSelector([selectPendingEntries], ent
   }
   return fileNamesByPackageId;
 });
+
+export type QueueStatus = 'needsReview' | 'offline' | 'waiting' | 'sending' | 'idle';
+
+export function selectQueueStatus(state: RootState): QueueStatus {
+  const entries = selectQueueEntries(state);
+  if (selectRejectedEntries(state).length > 0) {
+    return 'needsReview';
+  }
+  if (selectIsOffline(state)) {
+    return entries.length > 0 ? 'waiting' : 'offline';
+  }
+  // Every photo passes through the queue, so an upload counts only after it has failed.
+  const hasBacklog = entries.some(
+    entry => !isPhotoEntry(entry) || selectRetryError(state, entry.sequence),
+  );
+  return hasBacklog ? 'sending' : 'idle';
+}
+
+type WaitReason = 'blocked' | 'unconfirmed' | 'offline' | 'retrying' | 'sending' | 'queued';
+
+export function selectWaitReason(state: RootState, entry: QueueEntry): WaitReason {
+  if (selectRejectedEntries(state).some(rejected => isPrerequisite(rejected, entry))) {
+    return 'blocked';
+  }
+  if (selectIsOffline(state)) {
+    return entry.wasSent ? 'unconfirmed' : 'offline';
+  }
+  if (selectRetryError(state, entry.sequence)) {
+    return 'retrying';
+  }
+  return entry.wasSent ? 'sending' : 'queued';
+}

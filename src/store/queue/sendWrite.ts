@@ -1,12 +1,19 @@
 import type {ApiError} from '../../api/errors';
 import type {ApiRequest} from '../../api/httpClient';
-import {pendingPackages} from '../collections/packages';
+import {cachePackage} from '../collections/packages';
 import {currentVisits} from '../collections/visits';
 import {selectSiteKey} from '../slices/sessionSlice';
 import type {AppThunk} from '../types';
 import type {UploadPhotoWrite, Write} from './types';
 
 type SendThunk = AppThunk<Promise<ApiError | undefined>>;
+
+/** A proxy's maintenance page or a captive portal can answer 200 without storing the write. */
+const MISSING_ROW_ERROR: ApiError = {
+  status: null,
+  code: 'unreachable',
+  detail: 'The response body is not a row with an id.',
+};
 
 /** Sends `write` once and caches the returned row. Resolves to the error, if any. */
 export function sendWrite(write: Write, {queued}: {queued: boolean}): SendThunk {
@@ -22,14 +29,11 @@ export function sendWrite(write: Write, {queued}: {queued: boolean}): SendThunk 
     case 'markExit':
       return sendRequest({url: `/visits/${subjectId}/exit`, body}, currentVisits.upsertRow);
     case 'createPackage':
-      return sendRequest({url: '/packages', body}, pendingPackages.upsertRow);
+      return sendRequest({url: '/packages', body}, cachePackage);
     case 'uploadPhoto':
       return uploadPhoto(write);
     case 'handOverPackage':
-      return sendRequest(
-        {url: `/packages/${subjectId}/hand-over`, body},
-        pendingPackages.upsertRow,
-      );
+      return sendRequest({url: `/packages/${subjectId}/hand-over`, body}, cachePackage);
     case 'logOpenFailure':
       return sendRequest({url: `/access-points/${subjectId}/open-failures`, body});
   }
@@ -50,18 +54,29 @@ function uploadPhoto({subjectId, body: {fileName}}: UploadPhotoWrite): SendThunk
       headers: {'Content-Type': 'image/jpeg'},
       body,
     };
-    return dispatch(sendRequest(request, pendingPackages.upsertRow));
+    return dispatch(sendRequest(request, cachePackage));
   };
 }
 
 // Bypasses the generated mutations, whose tag invalidation would refetch a list after each write.
-function sendRequest<Row>(request: ApiRequest, cacheRow?: (row: Row) => AppThunk): SendThunk {
+function sendRequest<Row extends {id: string}>(
+  request: ApiRequest,
+  cacheRow?: (row: Row) => AppThunk,
+): SendThunk {
   return async (dispatch, getState, {httpClient}) => {
     const siteKey = selectSiteKey(getState());
-    const result = await httpClient.sendAuthenticated<Row>({method: 'POST', ...request});
-    if (!result.error && cacheRow && selectSiteKey(getState()) === siteKey) {
-      dispatch(cacheRow(result.data));
+    const {data, error} = await httpClient.sendAuthenticated<Row | null>({
+      method: 'POST',
+      ...request,
+    });
+    if (error) {
+      return error;
     }
-    return result.error;
+    if (!data?.id) {
+      return MISSING_ROW_ERROR;
+    }
+    if (cacheRow && selectSiteKey(getState()) === siteKey) {
+      dispatch(cacheRow(data));
+    }
   };
 }

@@ -1,11 +1,11 @@
 import {isPermanentError, type ApiError, type ApiResult} from '../../api/errors';
 import {selectIsOffline} from '../slices/connectionSlice';
-import {selectQueueEntries, sequenceReserved} from '../slices/queueSlice';
+import {sequenceReserved} from '../slices/queueSlice';
 import {selectSiteKey} from '../slices/sessionSlice';
 import type {AppThunk, RootState} from '../types';
 import {loadQueue, saveEntry, toStorageError} from './persistence';
-import {isCreateEntry, isPhotoEntry} from './rules';
-import {selectPendingEntries} from './selectors';
+import {isPhotoEntry} from './rules';
+import {selectCreateEntry, selectPendingEntries} from './selectors';
 import {sendWrite} from './sendWrite';
 import {QUEUE_FORMAT_VERSION, type Write} from './types';
 
@@ -87,14 +87,11 @@ function enqueueWrite(
 }
 
 function canSendDirectly(state: RootState, write: Write): boolean {
-  const isSubjectUnsent = selectQueueEntries(state).some(
-    entry => isCreateEntry(entry) && entry.write.subjectId === write.subjectId,
-  );
   return (
     // An upload is slow, so the form does not wait for it.
     write.kind !== 'uploadPhoto' &&
     !selectIsOffline(state) &&
     selectPendingEntries(state).every(isPhotoEntry) &&
-    !isSubjectUnsent
+    !selectCreateEntry(state, write.subjectId)
   );
 }
