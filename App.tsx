@@ -1,12 +1,20 @@
 import type {ReactElement} from 'react';
 
+import {ErrorBoundary} from './src/components/common/ErrorBoundary';
+import {LockScreenRoot} from './src/navigator/LockScreenRoot';
 import {RootNavigator} from './src/navigator/RootNavigator';
 import {AppProviders, type AppDependencies} from './src/providers/AppProviders';
 
-export function App({services, store}: AppDependencies): ReactElement {
+interface AppProps extends AppDependencies {
+  isOverLockScreen?: boolean;
+}
+
+export function App({services, store, isOverLockScreen = false}: AppProps): ReactElement {
   return (
     <AppProviders services={services} store={store}>
-      <RootNavigator />
+      <ErrorBoundary onError={error => services.crashReporter.reportError(error)}>
+        {isOverLockScreen ? <LockScreenRoot /> : <RootNavigator />}
+      </ErrorBoundary>
     </AppProviders>
   );
 }

@@ -1,17 +1,26 @@
 import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
 
 import {ToastHost} from '../components/common/ToastHost';
+import {useKeepScreenOn} from '../hooks/useKeepScreenOn';
 import {useTheme} from '../providers/ThemeProvider';
 import {CallOverlay} from '../screens/calls/CallOverlay';
 import {useAppSelector} from '../store/hooks';
 import {selectIsRehydrated} from '../store/rootReducer';
+import {selectIsCallVisible} from '../store/slices/callSlice';
+import {selectIsLockScreenMounted} from '../store/slices/notificationSlice';
 import {navigationRef} from './navigationRef';
+import {NotificationRouter} from './NotificationRouter';
 import {RootStack} from './RootStack';
 
 export function RootNavigator(): ReactElement | null {
   const {scheme, colors} = useTheme();
   const isRehydrated = useAppSelector(selectIsRehydrated);
+  const isCallVisible = useAppSelector(selectIsCallVisible);
+  const isLockScreenMounted = useAppSelector(selectIsLockScreenMounted);
+  const [isReady, setIsReady] = useState(false);
+  useKeepScreenOn();
   if (!isRehydrated) {
     return null;
   }
@@ -28,10 +37,17 @@ export function RootNavigator(): ReactElement | null {
     },
   };
   return (
-    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
-      <RootStack />
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      onReady={() => setIsReady(true)}>
+      <View collapsable={false} aria-hidden={isCallVisible} className="flex-1">
+        <RootStack />
+      </View>
+      {isReady && <NotificationRouter />}
       <CallOverlay />
-      <ToastHost />
+      {/* Toasts go to the host that mounted last, and LockScreenRoot has its own. */}
+      {!isLockScreenMounted && <ToastHost />}
     </NavigationContainer>
   );
 }

@@ -4,8 +4,10 @@ import {persistStore} from 'redux-persist';
 import {api} from '../api/generated';
 import {HttpClient} from '../api/httpClient';
 import type {Services} from '../services';
+import {startCrashReporterListener} from './listeners/crashReporterListener';
 import {startPreferencesListener} from './listeners/preferencesListener';
 import {startSiteLifecycleListener} from './listeners/siteLifecycleListener';
+import {handleNotificationPress} from './notifications/handleNotificationPress';
 import {createRootReducer} from './rootReducer';
 import {endSession, applyDefaultServerUrl} from './sessionThunks';
 import {reachabilityMeasured, selectIsOffline} from './slices/connectionSlice';
@@ -43,8 +45,10 @@ export function createStore(services: Services): AppStore {
         .concat(api.middleware),
   });
 
+  startCrashReporterListener(appListeners.startListening);
   startPreferencesListener(appListeners.startListening);
   startSiteLifecycleListener(appListeners.startListening, siteListeners);
+  services.pushService.onNotificationPress(press => store.dispatch(handleNotificationPress(press)));
   persistStore(store, null, () => store.dispatch(applyDefaultServerUrl()));
   return store;
 }

@@ -3,6 +3,38 @@ export const settings = {
   role: {staff: 'Desk staff', admin: 'Administrator'},
   theme: {title: 'Appearance', system: 'Automatic', light: 'Light', dark: 'Dark'},
   language: {title: 'Language', system: 'Phone’s', en: 'English', es: 'Español'},
+  thisPhone: 'This phone',
+  permissions: {
+    title: 'Permissions',
+    allowed: 'Allowed',
+    notAllowed: 'Not allowed',
+    allow: 'Allow',
+    allowNamed: 'Allow: {{name}}',
+    notifications: {
+      name: 'Notifications',
+      warning:
+        'This phone will not ring when locked, and incidents make no sound. They still appear in Alerts.',
+    },
+    fullScreen: {
+      name: 'Full-screen calls',
+      warning: 'A call will not turn the screen on, and you must unlock the phone to answer.',
+    },
+    battery: {
+      name: 'Unrestricted battery use',
+      warning:
+        'Android may stop Lintel while the screen is off. Find Lintel under “All apps” and choose “Don’t optimize” or “Unrestricted”.',
+    },
+    microphone: {name: 'Microphone', warning: 'Visitors cannot hear you on intercom calls.'},
+    camera: {name: 'Camera', warning: 'You cannot photograph packages or scan passes.'},
+  },
+  ringing: {
+    foregroundOnly: 'An iPhone or iPad rings only while Lintel is open on the screen.',
+    testRingHelp: 'Rings this phone after 10 seconds, the same way an intercom does.',
+    lockNow: 'Lock the phone now. It rings in 10 seconds.',
+    keepOpen: 'Keep Lintel open. It rings in 10 seconds.',
+    keepScreenOn: 'Keep screen on',
+    keepScreenOnHelp: 'For a phone that stays on the desk. It will not lock while Lintel is open.',
+  },
   signOut: {
     title: 'End your shift?',
     message: 'This phone stops showing visits and ringing until someone signs in.',
@@ -20,4 +52,10 @@ export const settings = {
     units: 'Units',
     help: 'Change these in the admin console at {{address}}.',
   },
+};
+
+export const recovery = {
+  title: 'Something went wrong',
+  message: 'Lintel could not show this screen. Everything you saved is safe.',
+  reopen: 'Reopen Lintel',
 };

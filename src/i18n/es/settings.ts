@@ -3,6 +3,39 @@ export const settings = {
   role: {staff: 'Conserjería', admin: 'Administración'},
   theme: {title: 'Apariencia', system: 'Automática', light: 'Clara', dark: 'Oscura'},
   language: {title: 'Idioma', system: 'Del teléfono', en: 'English', es: 'Español'},
+  thisPhone: 'Este teléfono',
+  permissions: {
+    title: 'Permisos',
+    allowed: 'Con permiso',
+    notAllowed: 'Sin permiso',
+    allow: 'Permitir',
+    allowNamed: 'Permitir: {{name}}',
+    notifications: {
+      name: 'Notificaciones',
+      warning:
+        'Este teléfono no sonará si está bloqueado y los incidentes no emitirán sonido. Seguirán apareciendo en Alertas.',
+    },
+    fullScreen: {
+      name: 'Llamadas en pantalla completa',
+      warning: 'Una llamada no encenderá la pantalla y tendrás que desbloquear para contestar.',
+    },
+    battery: {
+      name: 'Batería sin restricciones',
+      warning:
+        'Android puede detener Lintel con la pantalla apagada. Busca Lintel en “Todas las apps” y elige “No optimizar” o “Sin restricciones”.',
+    },
+    microphone: {name: 'Micrófono', warning: 'Las visitas no te escucharán por el citófono.'},
+    camera: {name: 'Cámara', warning: 'No podrás fotografiar paquetes ni escanear pases.'},
+  },
+  ringing: {
+    foregroundOnly: 'Un iPhone o iPad solo suena mientras Lintel está abierto en la pantalla.',
+    testRingHelp: 'Hace sonar este teléfono en 10 segundos, igual que un citófono.',
+    lockNow: 'Bloquea el teléfono ahora. Sonará en 10 segundos.',
+    keepOpen: 'Deja Lintel abierto. Sonará en 10 segundos.',
+    keepScreenOn: 'Mantener pantalla encendida',
+    keepScreenOnHelp:
+      'Para un teléfono que queda en la recepción. No se bloqueará mientras Lintel esté abierto.',
+  },
   signOut: {
     title: '¿Terminar tu turno?',
     message: 'Este teléfono no mostrará visitas ni sonará hasta que alguien inicie sesión.',
@@ -22,4 +55,10 @@ export const settings = {
     units: 'Unidades',
     help: 'Cámbialos en la consola de administración: {{address}}.',
   },
+};
+
+export const recovery = {
+  title: 'Algo salió mal',
+  message: 'Lintel no pudo mostrar esta pantalla. Todo lo que guardaste está a salvo.',
+  reopen: 'Volver a abrir Lintel',
 };

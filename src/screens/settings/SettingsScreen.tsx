@@ -5,8 +5,11 @@ import {View} from 'react-native';
 import {AppText} from '../../components/common/AppText';
 import {BrandGradient} from '../../components/common/BrandGradient';
 import {Screen} from '../../components/common/Screen';
+import {SectionTitle} from '../../components/common/SectionTitle';
 import {TintedRow} from '../../components/common/TintedRow';
+import {PermissionRows} from '../../components/settings/PermissionRows';
 import {PreferenceChips} from '../../components/settings/PreferenceChips';
+import {RingingCard} from '../../components/settings/RingingCard';
 import {SignOutButton} from '../../components/settings/SignOutButton';
 import {useAppSelector} from '../../store/hooks';
 import {selectProfile, selectServerUrl} from '../../store/slices/sessionSlice';
@@ -49,6 +52,10 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElem
           onPress={() => navigation.navigate('SiteSetup')}
         />
       )}
+      <SectionTitle title={t('settings.permissions.title')} />
+      <PermissionRows />
+      <SectionTitle title={t('settings.thisPhone')} />
+      <RingingCard />
       <PreferenceChips />
     </Screen>
   );

@@ -1,1 +1,52 @@
-export function startPushListener(): void {}
+import {api} from '../../api/generated';
+import {isAppInBackground} from '../../utils/appState';
+import {receiveCall} from '../calls/ringingThunks';
+import {startAlertNotifications} from '../notifications/alertNotifications';
+import {startBackgroundWarning, startDeliveryRenewal} from '../notifications/backgroundDelivery';
+import {startCallNotification} from '../notifications/callNotification';
+import type {SiteContext} from '../types';
+
+export function startPushListener(context: SiteContext): void {
+  const {dispatch, signal} = context;
+  const {pushService} = context.services;
+
+  registerPushToken(context);
+  startCallNotification(context);
+  startAlertNotifications(context);
+  if (pushService.deliversInBackground) {
+    startDeliveryRenewal(context);
+  } else {
+    startBackgroundWarning(context);
+  }
+  // After a reboot there is no activity that could show the system's prompt.
+  if (!isAppInBackground()) {
+    pushService.requestPermission();
+  }
+
+  const unsubscribe = pushService.onMessage(message => {
+    if (message.type === 'call') {
+      dispatch(receiveCall(message.call));
+    }
+  });
+  signal.addEventListener('abort', () => {
+    unsubscribe();
+    pushService.unregister();
+  });
+}
+
+/** Saves the token once the server is reachable. The server clears it at sign-out. */
+function registerPushToken({dispatch, services, socket}: SiteContext): void {
+  const registration = services.pushService.register(socket);
+
+  async function savePushToken(): Promise<void> {
+    const patchedProfileUpdateRequest = {pushToken: await registration};
+    const {error} = await dispatch(
+      api.endpoints.updateProfile.initiate({patchedProfileUpdateRequest}, {track: false}),
+    );
+    if (!error) {
+      socket.off('connect', savePushToken);
+    }
+  }
+
+  socket.on('connect', savePushToken);
+}

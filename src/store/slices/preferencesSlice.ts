@@ -6,9 +6,10 @@ import type {Language} from '../../i18n';
 export interface Preferences {
   theme: ColorScheme | 'system';
   language: Language | 'system';
+  keepsScreenOn: boolean;
 }
 
-const initialState: Preferences = {theme: 'system', language: 'system'};
+const initialState: Preferences = {theme: 'system', language: 'system', keepsScreenOn: false};
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
