@@ -72,7 +72,9 @@ describe('call notification', () => {
       sdp: 'v=0 answer',
     });
     expect(server.listBodies('POST /call-logs/call-1/open-door')).toHaveLength(1);
-    expect(screen.getByText(/ opened$/)).toBeOnTheScreen();
+    expect(
+      screen.getByText('Main entrance opened', {includeHiddenElements: true}),
+    ).toBeOnTheScreen();
   });
 
   it('loops the ringtone and launches the lock-screen activity', async () => {
