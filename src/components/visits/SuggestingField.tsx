@@ -4,13 +4,14 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 
 import {useVisitorSuggestions} from '../../hooks/useVisitorSuggestions';
+import {selectIsPreApproved} from '../../store/collections/authorizations';
+import {useAppSelector} from '../../store/hooks';
 import {joinDetails} from '../../utils/text';
 import type {VisitFormValues} from '../../utils/visitForm';
 import {fillVisitForm, type KnownVisitor} from '../../utils/visitors';
 import type {InputProps} from '../common/Input';
 import {TextField} from '../common/TextField';
 import {TintedRow} from '../common/TintedRow';
-import {PreApprovedBadge} from './PreApprovedBadge';
 
 interface SuggestingFieldProps extends InputProps {
   name: 'visitorName' | 'plate';
@@ -19,7 +20,6 @@ interface SuggestingFieldProps extends InputProps {
 
 /** A field of the visit form that suggests known visitors while a new visitor is typed. */
 export function SuggestingField(fieldProps: SuggestingFieldProps): ReactElement {
-  const {t} = useTranslation();
   const {initialValues, values, setFieldValue, setValues} = useFormikContext<VisitFormValues>();
   const [typedText, setTypedText] = useState('');
   const isVisitorIdentified = values.visitorName !== '' && values.unitId !== '';
@@ -42,15 +42,37 @@ export function SuggestingField(fieldProps: SuggestingFieldProps): ReactElement 
     <View className="gap-2">
       <TextField autoComplete="off" autoCorrect={false} onChangeText={changeText} {...fieldProps} />
       {suggestions.map(visitor => (
-        <TintedRow
+        <SuggestionRow
           key={visitor.id}
-          icon="account-clock-outline"
-          title={visitor.visitorName}
-          detail={joinDetails(t('common.unit', {label: visitor.unitLabel}), visitor.plateNorm)}
-          onPress={() => acceptSuggestion(visitor)}>
-          <PreApprovedBadge visit={{...visitor, startAt: values.startAt}} />
-        </TintedRow>
+          visitor={visitor}
+          startAt={values.startAt}
+          onPress={() => acceptSuggestion(visitor)}
+        />
       ))}
     </View>
+  );
+}
+
+interface SuggestionRowProps {
+  visitor: KnownVisitor;
+  startAt: string;
+  onPress(): void;
+}
+
+function SuggestionRow({visitor, startAt, onPress}: SuggestionRowProps): ReactElement {
+  const {t} = useTranslation();
+  const isPreApproved = useAppSelector(state => selectIsPreApproved(state, {...visitor, startAt}));
+  return (
+    <TintedRow
+      icon={isPreApproved ? 'check-decagram-outline' : 'account-clock-outline'}
+      tone={isPreApproved ? 'success' : 'accent'}
+      title={visitor.visitorName}
+      detail={joinDetails(
+        isPreApproved && t('visits.preApproved'),
+        t('common.unit', {label: visitor.unitLabel}),
+        visitor.plateNorm,
+      )}
+      onPress={onPress}
+    />
   );
 }
