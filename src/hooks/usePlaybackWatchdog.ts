@@ -2,7 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 
 import {SECOND_MS} from '../constants/timing';
 
-export type PlaybackStatus = 'connecting' | 'live' | 'stalled' | 'failed';
+type PlaybackStatus = 'connecting' | 'verifying' | 'live' | 'stalled' | 'failed';
 
 const STALL_TIMEOUT_MS = 2 * SECOND_MS;
 
@@ -19,19 +19,27 @@ interface PlaybackWatchdog {
   handleError(): void;
 }
 
-/**
- * Derives one player's status from its events, and calls `onTimeout` when it needs a remount.
- * `onTimeout` must keep its identity between renders.
- */
-export function usePlaybackWatchdog(onTimeout: () => void): PlaybackWatchdog {
+interface WatchdogOptions {
+  /** How long the position must advance before the status is `live`. */
+  verificationMs: number;
+  /** Called when the player needs a remount. Must keep its identity between renders. */
+  onTimeout(): void;
+}
+
+/** Derives one player's status from its events. */
+export function usePlaybackWatchdog({
+  verificationMs,
+  onTimeout,
+}: WatchdogOptions): PlaybackWatchdog {
   const [status, setStatus] = useState<PlaybackStatus>('connecting');
   const previousPositionRef = useRef(Infinity);
+  const playbackStartMsRef = useRef<number>(undefined);
   const stallTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useEffect(() => () => clearTimeout(stallTimerRef.current), []);
 
   useEffect(() => {
-    if (status === 'live') {
+    if (status === 'verifying' || status === 'live') {
       return;
     }
     const timer = setTimeout(onTimeout, STATUS_TIMEOUTS_MS[status]);
@@ -41,7 +49,8 @@ export function usePlaybackWatchdog(onTimeout: () => void): PlaybackWatchdog {
   function handleProgress(positionSeconds: number): void {
     // Android measures the position from the playlist's sliding start, so a stall can decrease it.
     if (positionSeconds > previousPositionRef.current) {
-      setStatus('live');
+      playbackStartMsRef.current ??= Date.now();
+      setStatus(Date.now() - playbackStartMsRef.current < verificationMs ? 'verifying' : 'live');
       clearTimeout(stallTimerRef.current);
       stallTimerRef.current = setTimeout(() => setStatus('stalled'), STALL_TIMEOUT_MS);
     }

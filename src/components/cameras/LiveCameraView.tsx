@@ -1,4 +1,4 @@
-import type {PropsWithChildren, ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -33,7 +33,7 @@ function OnlineCamera({camera, isPlaying}: {camera: Camera; isPlaying: boolean})
   );
 }
 
-interface LiveCameraViewProps extends PropsWithChildren {
+interface LiveCameraViewProps {
   cameraId: string;
   /** With false, the latest thumbnail is shown and no player is mounted. */
   isPlaying: boolean;
@@ -41,22 +41,22 @@ interface LiveCameraViewProps extends PropsWithChildren {
   className: string;
 }
 
-/** A camera's muted picture with its state. `children` are laid out at the bottom edge. */
+/** A camera's muted picture with its state. */
 export function LiveCameraView({
   cameraId,
   isPlaying,
   className,
-  children,
 }: LiveCameraViewProps): ReactElement {
   const camera = useAppSelector(state => cameras.selectRowsById(state)[cameraId]);
   return (
-    <ThemeScope scheme="dark" className={`justify-end overflow-hidden bg-black ${className}`}>
+    <ThemeScope
+      scheme="dark"
+      className={`pointer-events-none overflow-hidden bg-black ${className}`}>
       {camera?.active && camera.online ? (
         <OnlineCamera key={camera.id} camera={camera} isPlaying={isPlaying} />
       ) : (
         <OfflinePlaceholder />
       )}
-      {children}
     </ThemeScope>
   );
 }

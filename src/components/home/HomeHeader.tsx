@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import type {Tone} from '../../constants/theme';
 import {useAppSelector} from '../../store/hooks';
@@ -19,32 +19,49 @@ const CONNECTION_TONES: Record<ConnectionStatus, Tone> = {
   offline: 'warning',
 };
 
+/** In a narrower window the site icon would truncate the user's name. */
+const SITE_ICON_MIN_WINDOW_WIDTH = 360;
+
 export function HomeHeader(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {width} = useWindowDimensions();
   const profile = useAppSelector(selectProfile);
   const connectionStatus = useAppSelector(selectConnectionStatus);
   return (
     <View className="flex-row items-center py-2 pl-4 pr-1">
-      <View className="h-11 w-11 items-center justify-center overflow-hidden rounded-full">
-        <BrandGradient />
-        <Icon name="office-building-outline" color="on-primary" />
-      </View>
-      <View className="flex-1 px-2.5">
+      {width >= SITE_ICON_MIN_WINDOW_WIDTH && (
+        <View className="mr-2.5 h-11 w-11 items-center justify-center overflow-hidden rounded-full">
+          <BrandGradient />
+          <Icon name="office-building-outline" color="on-primary" />
+        </View>
+      )}
+      <View className="flex-1">
         <AppText role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {profile?.site?.name}
         </AppText>
-        <AppText variant="detail" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {profile?.name}
-        </AppText>
+        <View className="flex-row items-center gap-2">
+          <AppText
+            variant="detail"
+            className="shrink"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}>
+            {profile?.name}
+          </AppText>
+          <View aria-live="polite">
+            <Badge
+              hasDot
+              label={t(`home.connection.${connectionStatus}`)}
+              tone={CONNECTION_TONES[connectionStatus]}
+            />
+          </View>
+        </View>
       </View>
-      <View aria-live="polite">
-        <Badge
-          hasDot
-          label={t(`home.connection.${connectionStatus}`)}
-          tone={CONNECTION_TONES[connectionStatus]}
-        />
-      </View>
+      <IconButton
+        icon="clipboard-text-outline"
+        label={t('shifts.title')}
+        onPress={() => navigation.navigate('Handover')}
+      />
       <IconButton
         icon="cog-outline"
         label={t('settings.title')}

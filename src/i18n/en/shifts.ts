@@ -1,1 +1,38 @@
-export const shifts = {};
+export const shifts = {
+  title: 'Handover',
+  visitorsInside: 'Visitors inside',
+  openIncidents: 'Open incidents',
+  pendingPackages: 'Pending packages',
+  offlineDevices: 'Devices offline',
+  deviceType: {door: 'Door', barrier: 'Barrier', camera: 'Camera', intercom: 'Intercom'},
+  offlineSince: 'Since {{time}}',
+  emptyTitle: 'All clear',
+  emptyMessage: 'No visitor is inside and nothing is pending.',
+  notes: {
+    title: 'Shift notes',
+    empty: 'No notes in the last 7 days.',
+    showEarlier: 'Show earlier notes',
+    readBy: 'Read by {{readerNames}}',
+    leave: 'Leave a note',
+    field: 'Note for the next shift',
+    placeholder: 'What should they know?',
+    required: 'Write the note.',
+    save: 'Save note',
+    saved: 'Note saved for the next shift',
+    unread_one: '{{count}} unread shift note',
+    unread_other: '{{count}} unread shift notes',
+    confirm_one: 'I have read it',
+    confirm_other: 'I have read them',
+  },
+  evacuation: {
+    share: 'Share evacuation list',
+    shareFailed: 'This device could not share the list.',
+    title: 'Evacuation list',
+    total_one: '{{count}} visitor inside',
+    total_other: '{{count}} visitors inside',
+    entered: 'Entered {{time}}',
+    offline: 'Made without a connection. Entries and exits marked on other phones may be missing.',
+  },
+};
+
+export const offlineNotice = {message: 'You are offline. Recent changes may be missing.'};

@@ -1,1 +1,38 @@
-export const shifts = {};
+export const shifts = {
+  title: 'Cambio de turno',
+  visitorsInside: 'Visitas dentro',
+  openIncidents: 'Incidentes abiertos',
+  pendingPackages: 'Paquetes pendientes',
+  offlineDevices: 'Equipos sin conexión',
+  deviceType: {door: 'Puerta', barrier: 'Barrera', camera: 'Cámara', intercom: 'Citófono'},
+  offlineSince: 'Desde {{time}}',
+  emptyTitle: 'Todo en orden',
+  emptyMessage: 'No hay visitas dentro ni nada pendiente.',
+  notes: {
+    title: 'Notas de turno',
+    empty: 'No hay notas en los últimos 7 días.',
+    showEarlier: 'Ver notas anteriores',
+    readBy: 'Leída por {{readerNames}}',
+    leave: 'Dejar una nota',
+    field: 'Nota para el próximo turno',
+    placeholder: '¿Qué deben saber?',
+    required: 'Escribe la nota.',
+    save: 'Guardar nota',
+    saved: 'Nota guardada para el próximo turno',
+    unread_one: '{{count}} nota de turno sin leer',
+    unread_other: '{{count}} notas de turno sin leer',
+    confirm_one: 'Ya la leí',
+    confirm_other: 'Ya las leí',
+  },
+  evacuation: {
+    share: 'Enviar lista de evacuación',
+    shareFailed: 'Este equipo no pudo compartir la lista.',
+    title: 'Lista de evacuación',
+    total_one: '{{count}} visita dentro',
+    total_other: '{{count}} visitas dentro',
+    entered: 'Entrada: {{time}}',
+    offline: 'Creada sin conexión. Pueden faltar entradas y salidas marcadas en otros teléfonos.',
+  },
+};
+
+export const offlineNotice = {message: 'Estás sin conexión. Pueden faltar cambios recientes.'};
