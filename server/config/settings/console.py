@@ -2,6 +2,7 @@ from typing import Any
 
 LOGIN_REDIRECT_URL = "admin:index"
 LOGOUT_REDIRECT_URL = "admin:login"
+FORMAT_MODULE_PATH = "lintel.console.formats"
 
 UNFOLD: dict[str, Any] = {
     "SITE_TITLE": "Lintel",
@@ -27,7 +28,7 @@ UNFOLD: dict[str, Any] = {
             "500": "#636A78",
             "600": "#4B5563",
             "700": "#453D5A",
-            "800": "#2C2440",
+            "800": "#332D44",
             "900": "#1E1A29",
             "950": "#14111C",
         },

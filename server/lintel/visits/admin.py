@@ -125,3 +125,8 @@ class DenyListEntryAdmin(SiteScopedAdmin):
     list_select_related = ("unit",)
     ordering = ("-created_at",)
     search_fields = ("visitor_name__unaccent", "document", "plate")
+
+    def get_deleted_objects(self, objs: Any, request: HttpRequest) -> Any:
+        """List only the entries on the confirmation page, without their DenyListMatch rows."""
+        names = [str(entry) for entry in objs]
+        return names, {self.opts.verbose_name_plural: len(names)}, set(), []

@@ -67,8 +67,11 @@ def test_row_of_own_site_opens(model, site, console_client):
 
 
 @pytest.mark.parametrize(("model", "route_name"), ROW_ROUTES)
-def test_row_route_denies_row_of_other_site(model, route_name, console_client):
-    response = console_client.post(reverse(route_name, args=[create_row(model, SiteFactory()).pk]))
+@pytest.mark.parametrize("method", ["GET", "POST"])
+def test_row_route_denies_row_of_other_site(model, route_name, method, console_client):
+    url = reverse(route_name, args=[create_row(model, SiteFactory()).pk])
+
+    response = console_client.generic(method, url)
 
     # Django answers a missing row with a redirect to the home page.
     assert response.status_code in (403, 404) or response.url == "/console/"

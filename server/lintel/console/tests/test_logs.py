@@ -55,3 +55,12 @@ def test_package_page_embeds_photo(site, console_client):
     package = PackageFactory(site=site, photo=ContentFile(b"photo", name="photo.jpg"))
 
     assert "data:image/jpeg;base64,cGhvdG8=" in console_client.get(get_row_url(package)).text
+
+
+def test_date_filter_omits_earlier_rows(site, console_client):
+    VisitFactory(site=site, start_at=datetime(2027, 1, 14, tzinfo=UTC))
+    visit = VisitFactory(site=site, start_at=datetime(2027, 1, 16, tzinfo=UTC))
+
+    response = console_client.get(VISITS_URL, {"start_at__gte": "2027-01-15 00:00:00-03:00"})
+
+    assert list_rows(response) == [visit]

@@ -1,5 +1,7 @@
 from lintel.console.tests.pages import get_form_errors
-from lintel.visits.models import DenyListEntry, RecurringAuthorization
+from lintel.sites.admin_base.scoping import get_row_url
+from lintel.visits.models import DenyListEntry, DenyListMatch, RecurringAuthorization
+from lintel.visits.tests.factories import DenyListEntryFactory, VisitFactory
 
 
 def add_authorization(client, unit, **overrides):
@@ -38,3 +40,13 @@ def test_deny_list_entry_requires_identifier(console_client):
     errors = get_form_errors(add_deny_list_entry(console_client))
 
     assert errors["__all__"] == ["Enter a name, an ID document or a licence plate."]
+
+
+def test_matched_deny_list_entry_is_deleted(site, console_client):
+    entry = DenyListEntryFactory(site=site)
+    visit = VisitFactory(site=site)
+    DenyListMatch.objects.create(site=site, entry=entry, visit=visit, is_overridden=True)
+
+    console_client.post(get_row_url(entry, "delete"), {"post": "yes"})
+
+    assert DenyListEntry.objects.count() == 0

@@ -138,3 +138,15 @@
   gap: 1rem;
   padding: 3rem 0;
 }
+
+/* On a wide screen, Unfold's history table repeats each heading inside its cells. */
+@media (min-width: 64rem) {
+  tbody [data-label]::before {
+    display: none;
+  }
+}
+
+/* Unfold has no dark variant for the current page number. */
+.dark .text-primary-600 {
+  color: var(--console-accent);
+}
