@@ -1,11 +1,13 @@
 import {render, screen} from '@testing-library/react-native';
 
 import {App} from '../../App';
+import {setAppState} from '../../test/appState';
 import {buildVisit} from '../../test/factories';
 import {buildAccessPoint} from '../../test/factories/access';
 import {buildCallLog} from '../../test/factories/calls';
 import {pressButton} from '../../test/renderApp';
 import {flushUpdates, startStore} from '../../test/startStore';
+import {selectCanShowModal} from '../store/selectCanShowModal';
 
 async function renderRingingLockScreen() {
   const app = await startStore({
@@ -47,4 +49,28 @@ it('closes its window after Decline', async () => {
   await pressButton('Decline');
 
   expect(services.deviceSettings.closeLockScreenWindow).toHaveBeenCalledTimes(1);
+});
+
+describe('after its window closes', () => {
+  async function closeLockScreen() {
+    const {store} = await renderRingingLockScreen();
+    await pressButton('Decline');
+    await setAppState('background');
+    screen.unmount();
+    return store;
+  }
+
+  it('blocks modals while the app is in the background', async () => {
+    const store = await closeLockScreen();
+
+    expect(selectCanShowModal(store.getState())).toBe(false);
+  });
+
+  it('allows modals once the app is active', async () => {
+    const store = await closeLockScreen();
+
+    await setAppState('active');
+
+    expect(selectCanShowModal(store.getState())).toBe(true);
+  });
 });

@@ -9,7 +9,7 @@ import {CallOverlay} from '../screens/calls/CallOverlay';
 import {useAppSelector} from '../store/hooks';
 import {selectIsRehydrated} from '../store/rootReducer';
 import {selectIsCallVisible} from '../store/slices/callSlice';
-import {selectIsLockScreenMounted} from '../store/slices/notificationSlice';
+import {selectIsOverLockScreen} from '../store/slices/notificationSlice';
 import {navigationRef} from './navigationRef';
 import {NotificationRouter} from './NotificationRouter';
 import {RootStack} from './RootStack';
@@ -18,7 +18,7 @@ export function RootNavigator(): ReactElement | null {
   const {scheme, colors} = useTheme();
   const isRehydrated = useAppSelector(selectIsRehydrated);
   const isCallVisible = useAppSelector(selectIsCallVisible);
-  const isLockScreenMounted = useAppSelector(selectIsLockScreenMounted);
+  const isOverLockScreen = useAppSelector(selectIsOverLockScreen);
   const [isReady, setIsReady] = useState(false);
   useKeepScreenOn();
   if (!isRehydrated) {
@@ -47,7 +47,7 @@ export function RootNavigator(): ReactElement | null {
       {isReady && <NotificationRouter />}
       <CallOverlay />
       {/* Toasts go to the host that mounted last, and LockScreenRoot has its own. */}
-      {!isLockScreenMounted && <ToastHost />}
+      {!isOverLockScreen && <ToastHost />}
     </NavigationContainer>
   );
 }

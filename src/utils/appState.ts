@@ -13,3 +13,16 @@ export function onAppStateChange(
   const subscription = AppState.addEventListener('change', listener);
   signal.addEventListener('abort', () => subscription.remove());
 }
+
+/** Calls `callback` now, or when the app next leaves the background. */
+export function runInForeground(callback: () => void): void {
+  if (!isAppInBackground()) {
+    return callback();
+  }
+  const subscription = AppState.addEventListener('change', appState => {
+    if (appState !== 'background') {
+      subscription.remove();
+      callback();
+    }
+  });
+}

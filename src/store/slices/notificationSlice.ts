@@ -6,10 +6,11 @@ import {sessionStarted} from './sessionSlice';
 interface NotificationState {
   /** The subject of a pressed notification, until the navigator has opened it. */
   pressedSubject: AlertSubject | null;
-  isLockScreenMounted: boolean;
+  /** The lock-screen roots that are mounted, or have unmounted since the app was last active. */
+  lockScreenCount: number;
 }
 
-const initialState: NotificationState = {pressedSubject: null, isLockScreenMounted: false};
+const initialState: NotificationState = {pressedSubject: null, lockScreenCount: 0};
 
 export const notificationSlice = createSlice({
   name: 'notification',
@@ -21,11 +22,11 @@ export const notificationSlice = createSlice({
     subjectOpened(state) {
       state.pressedSubject = null;
     },
-    lockScreenMounted(state) {
-      state.isLockScreenMounted = true;
+    lockScreenEntered(state) {
+      state.lockScreenCount += 1;
     },
-    lockScreenUnmounted(state) {
-      state.isLockScreenMounted = false;
+    lockScreenExited(state) {
+      state.lockScreenCount -= 1;
     },
   },
   // A press while signed out refers to an earlier session, possibly of another site.
@@ -35,10 +36,10 @@ export const notificationSlice = createSlice({
     }),
   selectors: {
     selectPressedSubject: state => state.pressedSubject,
-    selectIsLockScreenMounted: state => state.isLockScreenMounted,
+    selectIsOverLockScreen: state => state.lockScreenCount > 0,
   },
 });
 
-export const {subjectPressed, subjectOpened, lockScreenMounted, lockScreenUnmounted} =
+export const {subjectPressed, subjectOpened, lockScreenEntered, lockScreenExited} =
   notificationSlice.actions;
-export const {selectPressedSubject, selectIsLockScreenMounted} = notificationSlice.selectors;
+export const {selectPressedSubject, selectIsOverLockScreen} = notificationSlice.selectors;
