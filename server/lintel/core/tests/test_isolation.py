@@ -1,4 +1,4 @@
-COVERED_ROUTES = {"health"}
+COVERED_ROUTES = {"health", "readiness"}
 
 
 def test_health_is_public_and_has_no_body(anonymous_client):
