@@ -1,10 +1,12 @@
 from config.settings.environment import BASE_DIR, env
 
 database = env.db("DATABASE_URL")
-database["CONN_HEALTH_CHECKS"] = True
+database["ENGINE"] = "lintel.core.postgresql"
 database.setdefault("OPTIONS", {})["pool"] = {
     "min_size": 2,
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+    # Restarts the exponential backoff, whose delay would otherwise reach two minutes in an outage.
+    "reconnect_timeout": 5,
 }
 DATABASES = {"default": database}
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"

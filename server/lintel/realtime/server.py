@@ -3,17 +3,13 @@ from django.conf import settings
 
 from lintel.realtime.limits import MAX_MESSAGE_LENGTH
 from lintel.realtime.rooms import get_redis_channel
+from lintel.realtime.subscription import ResynchronizingRedisManager
 
 socket_server = socketio.AsyncServer(
     async_mode="asgi",
     # Handle each client's events in order. Other clients are still served concurrently.
     async_handlers=False,
-    client_manager=socketio.AsyncRedisManager(
-        settings.REDIS_URL,
-        channel=get_redis_channel(),
-        # A subscription is idle between events; a read timeout would drop it and lose events.
-        redis_options={"socket_timeout": None, "socket_keepalive": True},
-    ),
+    client_manager=ResynchronizingRedisManager(settings.REDIS_URL, channel=get_redis_channel()),
     # The handshake authenticates by token, not by cookie, so the origin grants nothing.
     cors_allowed_origins="*",
     max_http_buffer_size=MAX_MESSAGE_LENGTH,
