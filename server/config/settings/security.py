@@ -1,8 +1,21 @@
 from urllib.parse import urlsplit
 
+from cryptography.fernet import Fernet, MultiFernet
+from django.core.exceptions import ImproperlyConfigured
+
+from config.settings.devices import DEVICE_CREDENTIAL_KEYS
 from config.settings.environment import env
 
+MIN_SECRET_KEY_LENGTH = 50
+
 SECRET_KEY: str = env.str("SECRET_KEY")
+if len(SECRET_KEY) < MIN_SECRET_KEY_LENGTH:
+    raise ImproperlyConfigured(f"SECRET_KEY must have at least {MIN_SECRET_KEY_LENGTH} characters.")
+
+try:
+    MultiFernet([Fernet(key) for key in DEVICE_CREDENTIAL_KEYS])
+except ValueError as error:
+    raise ImproperlyConfigured("DEVICE_CREDENTIAL_KEYS must be a list of Fernet keys.") from error
 
 # The origin at which phones and browsers reach the server, such as https://desk.example.com.
 PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
