@@ -49,7 +49,7 @@ export function RingingCard(): ReactElement {
         value={keepsScreenOn}
         onChange={value => dispatch(preferencesChanged({keepsScreenOn: value}))}
       />
-      <AppText variant="detail" className="-mt-3">
+      <AppText variant="detail" className="-mt-1">
         {t('settings.ringing.keepScreenOnHelp')}
       </AppText>
     </Card>
