@@ -11,8 +11,8 @@ from django.core.files.base import ContentFile
 from django.db import transaction
 from django.utils import timezone
 
-from lintel.cameras.capture import CapturedFrame, capture_frame
 from lintel.cameras.failures import CameraError, CameraFailure
+from lintel.cameras.frames import CapturedFrame
 from lintel.cameras.models import Camera
 from lintel.cameras.serializers import CameraSerializer
 from lintel.core.serializers import serialize_row
@@ -43,6 +43,9 @@ def check_connections(cameras: Sequence[Camera]) -> None:
 
 
 def capture_thumbnail(camera: Camera) -> CapturedFrame | CameraFailure:
+    # Imported here so that web processes, which rarely decode video, do not load FFmpeg.
+    from lintel.cameras.capture import capture_frame
+
     if camera.is_relayed and not settings.MEDIAMTX_API_URL:
         return CameraFailure.RELAY_NOT_CONFIGURED
     try:

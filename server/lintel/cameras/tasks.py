@@ -6,7 +6,6 @@ from django.utils import timezone
 
 from lintel.alerts.models import Incident
 from lintel.alerts.services import attach_snapshot
-from lintel.cameras.capture import capture_frame
 from lintel.cameras.checks import MAX_PARALLEL_CHECKS, check_connections
 from lintel.cameras.failures import CameraError
 from lintel.cameras.queries import select_connectable_cameras
@@ -46,6 +45,9 @@ def apply_camera_change(camera_id: str) -> None:
 @shared_task
 def store_incident_snapshot(incident_id: str) -> None:
     """Attach the current frame of the incident's camera, unless it has a snapshot."""
+    # Imported here so that web processes, which rarely decode video, do not load FFmpeg.
+    from lintel.cameras.capture import capture_frame
+
     incident = Incident.objects.get(id=incident_id)
     is_late = timezone.now() - incident.at > MAX_SNAPSHOT_DELAY
     if incident.camera_id is None or incident.snapshot or is_late:

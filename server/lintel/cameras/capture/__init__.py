@@ -2,7 +2,6 @@
 
 import hashlib
 import time
-from dataclasses import dataclass
 from io import BytesIO
 
 import av
@@ -11,6 +10,7 @@ import httpx
 from lintel.cameras.capture.errors import CAPTURE_ERRORS, classify_error
 from lintel.cameras.capture.hls import HlsReader
 from lintel.cameras.failures import CameraError, CameraFailure
+from lintel.cameras.frames import CapturedFrame
 from lintel.cameras.models import Camera
 from lintel.cameras.sources import build_checked_source_url
 
@@ -25,13 +25,6 @@ RTSP_OPTIONS = {
     "probesize": "32",
     "analyzeduration": "0",
 }
-
-
-@dataclass(frozen=True)
-class CapturedFrame:
-    jpeg_bytes: bytes
-    # Identifies a frame of an HLS stream. Empty for RTSP, which never serves an old frame.
-    checksum: str
 
 
 def capture_frame(camera: Camera, *, max_size: tuple[int, int]) -> CapturedFrame:
