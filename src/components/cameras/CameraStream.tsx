@@ -54,22 +54,24 @@ function PlaybackAttempt({uri, thumbnail, isRetry, onTimeout}: PlaybackAttemptPr
 interface CameraStreamProps {
   camera: Camera;
   thumbnail: Thumbnail | null;
+  reconnectCount: number;
 }
 
 /** Plays `camera` while it is mounted, and remounts the player after an error or a stall. */
-export function CameraStream({camera, thumbnail}: CameraStreamProps): ReactElement {
+export function CameraStream({camera, thumbnail, reconnectCount}: CameraStreamProps): ReactElement {
   const uri = useStreamUrl(camera);
   const [retryCount, setRetryCount] = useState(0);
   const retryPlayback = useCallback(() => setRetryCount(count => count + 1), []);
+  const attemptIndex = retryCount + reconnectCount;
   if (uri === null) {
     return <CameraThumbnail thumbnail={thumbnail} />;
   }
   return (
     <PlaybackAttempt
-      key={`${retryCount}:${uri}`}
+      key={`${attemptIndex}:${uri}`}
       uri={uri}
       thumbnail={thumbnail}
-      isRetry={retryCount > 0}
+      isRetry={attemptIndex > 0}
       onTimeout={retryPlayback}
     />
   );

@@ -24,10 +24,16 @@ function OfflinePlaceholder(): ReactElement {
   );
 }
 
-function OnlineCamera({camera, isPlaying}: {camera: Camera; isPlaying: boolean}): ReactElement {
+interface OnlineCameraProps {
+  camera: Camera;
+  isPlaying: boolean;
+  reconnectCount: number;
+}
+
+function OnlineCamera({camera, isPlaying, reconnectCount}: OnlineCameraProps): ReactElement {
   const thumbnail = useCameraThumbnail(camera);
   return isPlaying ? (
-    <CameraStream camera={camera} thumbnail={thumbnail} />
+    <CameraStream camera={camera} reconnectCount={reconnectCount} thumbnail={thumbnail} />
   ) : (
     <CameraThumbnail thumbnail={thumbnail} />
   );
@@ -39,6 +45,8 @@ interface LiveCameraViewProps {
   isPlaying: boolean;
   /** Must give the view its size. */
   className: string;
+  /** Increment it to remount the player. */
+  reconnectCount?: number;
 }
 
 /** A camera's muted picture with its state. */
@@ -46,6 +54,7 @@ export function LiveCameraView({
   cameraId,
   isPlaying,
   className,
+  reconnectCount = 0,
 }: LiveCameraViewProps): ReactElement {
   const camera = useAppSelector(state => cameras.selectRowsById(state)[cameraId]);
   return (
@@ -53,7 +62,12 @@ export function LiveCameraView({
       scheme="dark"
       className={`pointer-events-none overflow-hidden bg-black ${className}`}>
       {camera?.active && camera.online ? (
-        <OnlineCamera key={camera.id} camera={camera} isPlaying={isPlaying} />
+        <OnlineCamera
+          key={camera.id}
+          camera={camera}
+          isPlaying={isPlaying}
+          reconnectCount={reconnectCount}
+        />
       ) : (
         <OfflinePlaceholder />
       )}

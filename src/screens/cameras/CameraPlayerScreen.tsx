@@ -75,7 +75,7 @@ export function CameraPlayerScreen({navigation, route}: ScreenProps<'CameraPlaye
             />
           ) : (
             <LiveCameraView
-              key={reconnectCount}
+              reconnectCount={reconnectCount}
               cameraId={cameraId}
               isPlaying={isScreenVisible}
               className={isLandscape ? 'flex-1' : 'aspect-video'}

@@ -1,12 +1,8 @@
 import {cameras} from '../collections/cameras';
 import {persistCollection} from '../collections/persistence';
 import type {SiteContext} from '../types';
-import {startHandoverListener} from './handoverListener';
-import {startParkingListener} from './parkingListener';
 
 export function startCamerasListener(context: SiteContext): void {
   persistCollection(cameras, context);
   context.socket.on('camera_updated', camera => context.dispatch(cameras.upsertRow(camera)));
-  startParkingListener(context);
-  startHandoverListener(context);
 }

@@ -8,7 +8,9 @@ import {startAlertsListener} from './alertsListener';
 import {startCallsListener} from './callsListener';
 import {startCamerasListener} from './camerasListener';
 import {startConnectionListener} from './connectionListener';
+import {startHandoverListener} from './handoverListener';
 import {startPackagesListener} from './packagesListener';
+import {startParkingListener} from './parkingListener';
 import {startPushListener} from './pushListener';
 import {startQueueListener} from './queueListener';
 import {startRefetchListener} from './refetchListener';
@@ -19,11 +21,13 @@ const SITE_LISTENERS: ((context: SiteContext) => void)[] = [
   startRefetchListener,
   startQueueListener,
   startVisitsListener,
+  startParkingListener,
   startPackagesListener,
   startAccessListener,
   startAlertsListener,
   startCamerasListener,
   startCallsListener,
+  startHandoverListener,
   startPushListener,
 ];
 
