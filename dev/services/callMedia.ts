@@ -66,14 +66,14 @@ const browserPlatform: WebRtcPlatform = {
 export function createCallMedia(): CallMedia {
   return {
     createConnection: (offer, listener) => new WebRtcConnection(browserPlatform, offer, listener),
-    startRinging() {
-      playRingTone();
-      ringTimer = setInterval(playRingTone, RING_INTERVAL_MS);
+    setAudioMode(mode) {
+      clearInterval(ringTimer);
+      if (mode === 'ringing') {
+        playRingTone();
+        ringTimer = setInterval(playRingTone, RING_INTERVAL_MS);
+      }
     },
-    stopRinging: () => clearInterval(ringTimer),
-    // A browser has no audio session and no earpiece.
-    startAudioSession() {},
-    stopAudioSession() {},
+    // A computer has no earpiece.
     setSpeakerOn() {},
   };
 }

@@ -2,6 +2,9 @@ import type {CallOffer, IceCandidate} from '../api/generated';
 
 export type CaptureDevice = 'microphone' | 'camera';
 
+/** `ringing` plays the ringtone and vibrates. `inCall` routes to a headset, or else the speaker. */
+export type AudioMode = 'idle' | 'ringing' | 'inCall';
+
 export interface MediaConnectionListener {
   /** `candidate` is null after the last one. */
   onLocalCandidate(candidate: IceCandidate | null): void;
@@ -26,11 +29,6 @@ export interface MediaConnection {
 
 export interface CallMedia {
   createConnection(offer: CallOffer, listener: MediaConnectionListener): MediaConnection;
-  /** Plays the ringtone and vibrates until stopRinging(). */
-  startRinging(): void;
-  stopRinging(): void;
-  /** Takes the audio focus and routes the call to a headset, or else to the speaker. */
-  startAudioSession(): void;
-  stopAudioSession(): void;
+  setAudioMode(mode: AudioMode): void;
   setSpeakerOn(isSpeakerOn: boolean): void;
 }

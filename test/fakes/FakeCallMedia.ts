@@ -1,5 +1,6 @@
 import type {CallOffer} from '../../src/api/generated';
 import type {
+  AudioMode,
   CallMedia,
   CaptureDevice,
   MediaAnswer,
@@ -9,7 +10,7 @@ import type {
 
 /** Returns the same `connection` for every call. Tests report media events through `listener`. */
 export class FakeCallMedia implements CallMedia {
-  isRinging = false;
+  audioMode: AudioMode = 'idle';
   listener: MediaConnectionListener | undefined;
   readonly connection = {
     createAnswer: jest.fn(async (): Promise<MediaAnswer> => ({
@@ -22,8 +23,6 @@ export class FakeCallMedia implements CallMedia {
     close: jest.fn(),
   } satisfies MediaConnection;
 
-  startAudioSession = jest.fn();
-  stopAudioSession = jest.fn();
   setSpeakerOn = jest.fn();
 
   createConnection(_offer: CallOffer, listener: MediaConnectionListener) {
@@ -31,11 +30,11 @@ export class FakeCallMedia implements CallMedia {
     return this.connection;
   }
 
-  startRinging() {
-    this.isRinging = true;
+  setAudioMode(mode: AudioMode) {
+    this.audioMode = mode;
   }
 
-  stopRinging() {
-    this.isRinging = false;
+  get isRinging() {
+    return this.audioMode === 'ringing';
   }
 }

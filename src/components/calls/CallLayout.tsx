@@ -30,7 +30,7 @@ export function CallLayout({header, picture, banners, controls}: CallLayoutProps
             {banners}
           </View>
         )}
-        <View className={isLandscape ? 'w-80 gap-2' : 'flex-1 gap-4 pb-2'}>
+        <View className={isLandscape ? 'w-2/5 min-w-64 gap-2' : 'flex-1 gap-4 pb-2'}>
           <ScrollView
             alwaysBounceVertical={false}
             contentContainerClassName={`grow gap-3 ${CONTENT_WIDTH_CLASSES}`}>

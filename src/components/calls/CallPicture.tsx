@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, View} from 'react-native';
+import {ActivityIndicator, useWindowDimensions, View} from 'react-native';
 
 import {useServices} from '../../providers/ServicesProvider';
 import {useTheme} from '../../providers/ThemeProvider';
@@ -9,6 +9,9 @@ import {CameraBadge} from '../cameras/CameraBadge';
 import {LiveCameraView} from '../cameras/LiveCameraView';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
+
+const HORIZONTAL_PADDING = 32;
+const MIN_ASPECT_RATIO = 4 / 3;
 
 interface CallPictureProps {
   cameraId: string | null;
@@ -49,14 +52,19 @@ function PictureSource({cameraId, activeCall}: CallPictureProps): ReactElement |
 /** The intercom's video. Before the answer, or without video, it shows the linked camera. */
 export function CallPicture({cameraId, activeCall}: CallPictureProps): ReactElement {
   const {colors} = useTheme();
+  const {width} = useWindowDimensions();
   return (
-    <View className="min-h-24 flex-1 overflow-hidden rounded-sheet bg-black">
-      <PictureSource cameraId={cameraId} activeCall={activeCall} />
-      {activeCall && !activeCall.isMediaConnected && (
-        <View className="absolute inset-0 items-center justify-center bg-black/60">
-          <ActivityIndicator size="large" color={colors.foreground} />
-        </View>
-      )}
+    <View className="min-h-24 flex-1 justify-center">
+      <View
+        className="flex-1 overflow-hidden rounded-sheet bg-black"
+        style={{maxHeight: (width - HORIZONTAL_PADDING) / MIN_ASPECT_RATIO}}>
+        <PictureSource cameraId={cameraId} activeCall={activeCall} />
+        {activeCall && !activeCall.isMediaConnected && (
+          <View className="absolute inset-0 items-center justify-center bg-black/60">
+            <ActivityIndicator size="large" color={colors.foreground} />
+          </View>
+        )}
+      </View>
     </View>
   );
 }

@@ -7,7 +7,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CONTENT_WIDTH_CLASSES, type Tone} from '../../constants/theme';
 import {ThemeScope, useTheme} from '../../providers/ThemeProvider';
 import {useAppSelector} from '../../store/hooks';
-import {selectIsCallVisible} from '../../store/slices/callSlice';
+import {selectCanShowModal} from '../../store/selectCanShowModal';
 import {AppText} from './AppText';
 import type {IconName} from './Icon';
 import {IconButton} from './IconButton';
@@ -34,8 +34,8 @@ export function BottomSheet({
   const {t} = useTranslation();
   const {scheme} = useTheme();
   const {top, bottom} = useSafeAreaInsets();
-  const isCallVisible = useAppSelector(selectIsCallVisible);
-  if (isCallVisible) {
+  const canShowModal = useAppSelector(selectCanShowModal);
+  if (!canShowModal) {
     return null;
   }
   return (

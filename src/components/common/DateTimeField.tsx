@@ -7,7 +7,7 @@ import {useServices} from '../../providers/ServicesProvider';
 import {useTheme} from '../../providers/ThemeProvider';
 import {WALL_CLOCK_FORMAT} from '../../services/DateTimePicker';
 import {useAppSelector} from '../../store/hooks';
-import {selectIsCallVisible} from '../../store/slices/callSlice';
+import {selectCanShowModal} from '../../store/selectCanShowModal';
 import {formatDayAndTime, toSiteTime} from '../../utils/siteTime';
 import {AppText} from './AppText';
 import {FieldFrame} from './FieldFrame';
@@ -32,7 +32,7 @@ export function DateTimeField({
   const {DateTimePicker} = useServices();
   const {scheme} = useTheme();
   const today = useSiteToday();
-  const isCallVisible = useAppSelector(selectIsCallVisible);
+  const canShowModal = useAppSelector(selectCanShowModal);
   const [isPicking, setIsPicking] = useState(false);
   const formattedTime = formatDayAndTime(timestamp, today);
 
@@ -51,8 +51,7 @@ export function DateTimeField({
         <AppText className="flex-1">{formattedTime}</AppText>
         <Icon name="clock-outline" size={20} />
       </Pressable>
-      {/* The native picker would cover a call. */}
-      {isPicking && !isCallVisible && (
+      {isPicking && canShowModal && (
         <DateTimePicker
           initialTime={toSiteTime(timestamp, today.timezone).format(WALL_CLOCK_FORMAT)}
           language={i18n.language}

@@ -1,5 +1,5 @@
 import {useEffect, type ReactElement} from 'react';
-import {BackHandler, Keyboard, View} from 'react-native';
+import {BackHandler, Keyboard, Platform, View} from 'react-native';
 
 import {MinimizedCallBar} from '../../components/calls/MinimizedCallBar';
 import {useAppSelector} from '../../store/hooks';
@@ -19,7 +19,10 @@ export function CallOverlay(): ReactElement | null {
       return;
     }
     Keyboard.dismiss();
-    // Android's Back would otherwise close the screen beneath.
+    if (Platform.OS !== 'android') {
+      return;
+    }
+    // Back would otherwise close the screen beneath.
     const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => true);
     return () => backSubscription.remove();
   }, [isCallVisible]);

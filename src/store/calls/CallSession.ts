@@ -52,7 +52,9 @@ export class CallSession {
     const {dispatch, services} = this.context;
     dispatch(activeCallChanged({isAccepted: true, videoUrl: answer.videoUrl}));
     for (const device of getCaptureDevices(this.call)) {
-      await this.captureDevice(device, await services.mediaPermissions.requestPermission(device));
+      if (!this.isClosed) {
+        await this.captureDevice(device, await services.mediaPermissions.requestPermission(device));
+      }
     }
   }
 

@@ -1,21 +1,16 @@
-import {AppState} from 'react-native';
-
+import {onAppStateChange} from '../../utils/appState';
 import {activeCallChanged, callEnded, selectActiveCall} from '../slices/callSlice';
 import type {SiteContext} from '../types';
 import {CallSession} from './CallSession';
 
 /** Keeps a CallSession open while the store has an active call. */
 export function startActiveCallListener(context: SiteContext): void {
-  const {dispatch, getState, services, signal, socket, startListening} = context;
-  const {callMedia} = services;
+  const {dispatch, getState, signal, socket, startListening} = context;
   let session: CallSession | undefined;
 
   function closeSession(): void {
-    if (session) {
-      session.close();
-      session = undefined;
-      callMedia.stopAudioSession();
-    }
+    session?.close();
+    session = undefined;
   }
 
   startListening({
@@ -29,7 +24,6 @@ export function startActiveCallListener(context: SiteContext): void {
       }
       try {
         session = new CallSession(context, call, call.offer);
-        callMedia.startAudioSession();
         await session.answer();
       } catch {
         // WebRTC rejected the offer or its ICE servers. The other phones continue to ring.
@@ -40,12 +34,9 @@ export function startActiveCallListener(context: SiteContext): void {
 
   startListening({
     actionCreator: activeCallChanged,
-    effect({payload: {isMuted, isSpeakerOn}}) {
+    effect({payload: {isMuted}}) {
       if (isMuted !== undefined) {
         session?.connection.setMuted(isMuted);
-      }
-      if (isSpeakerOn !== undefined) {
-        callMedia.setSpeakerOn(isSpeakerOn);
       }
     },
   });
@@ -63,13 +54,10 @@ export function startActiveCallListener(context: SiteContext): void {
     }
   });
 
-  const appStateSubscription = AppState.addEventListener('change', appState => {
+  onAppStateChange(signal, appState => {
     if (appState === 'active') {
       session?.retryRefusedDevices();
     }
   });
-  signal.addEventListener('abort', () => {
-    appStateSubscription.remove();
-    closeSession();
-  });
+  signal.addEventListener('abort', closeSession);
 }

@@ -43,7 +43,7 @@ export interface CallState {
   ringingCalls: IncomingCall[];
   activeCall: ActiveCall | null;
   endedCall: EndedCall | null;
-  /** The latest calls that rang. A repeated event or a stale response must not ring them again. */
+  /** Calls that have rung or ended. A repeated event or a stale response must not ring them. */
   recentCallIds: string[];
   /** False for a device whose permission was refused or whose capture failed. */
   deviceAvailability: Record<CaptureDevice, boolean>;

@@ -1,9 +1,9 @@
-import {AppState} from 'react-native';
-
 import {SECOND_MS} from '../../constants/timing';
 import {i18n} from '../../i18n';
+import {onAppStateChange} from '../../utils/appState';
 import {showToast} from '../../utils/toast';
 import {startActiveCallListener} from '../calls/activeCallListener';
+import {startCallAudioListener} from '../calls/callAudioListener';
 import {checkCaptureDevices} from '../calls/captureDevices';
 import {
   fetchRingingCalls,
@@ -11,7 +11,6 @@ import {
   receiveCall,
   receiveTestRing,
 } from '../calls/ringingThunks';
-import {startRingtoneListener} from '../calls/ringtoneListener';
 import {cacheCallLog} from '../collections/callLogs';
 import {
   callDeclined,
@@ -54,19 +53,17 @@ function subscribeToCallEvents({dispatch, getState, signal, socket}: SiteContext
     socket.on(eventName, call => dispatch(cacheCallLog(call)));
   }
 
-  const appStateSubscription = AppState.addEventListener('change', appState => {
+  onAppStateChange(signal, appState => {
     if (appState === 'active') {
       dispatch(fetchRingingCalls());
     }
   });
-  signal.addEventListener('abort', () => appStateSubscription.remove());
 }
 
 export function startCallsListener(context: SiteContext): void {
   const {dispatch, getState, signal, socket, startListening} = context;
 
-  // The ringtone must stop before a call starts: on iOS, stopping it deactivates the audio session.
-  startRingtoneListener(context);
+  startCallAudioListener(context);
   startActiveCallListener(context);
   subscribeToCallEvents(context);
 

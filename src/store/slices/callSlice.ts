@@ -25,6 +25,10 @@ function getEndResult({outcome, answeredBy}: CallLog): CallResult {
   return answeredBy === null ? 'missed' : 'connectionLost';
 }
 
+function addRecentCallId(state: CallState, callId: string): void {
+  state.recentCallIds = [...state.recentCallIds, callId].slice(-MAX_RECENT_CALL_COUNT);
+}
+
 function removeCall(state: CallState, callId: string): void {
   const index = state.ringingCalls.findIndex(call => call.id === callId);
   if (index >= 0) {
@@ -49,7 +53,7 @@ export const callSlice = createSlice({
   reducers: {
     callReceived(state, {payload: call}: PayloadAction<IncomingCall>) {
       if (!state.recentCallIds.includes(call.id)) {
-        state.recentCallIds = [...state.recentCallIds, call.id].slice(-MAX_RECENT_CALL_COUNT);
+        addRecentCallId(state, call.id);
         state.ringingCalls.push(call);
         state.endedCall = null;
       }
@@ -89,6 +93,7 @@ export const callSlice = createSlice({
     },
     /** The server reported that a call was answered or has ended. */
     callLogUpdated(state, {payload: callLog}: PayloadAction<CallLog>) {
+      addRecentCallId(state, callLog.id);
       const displayedCall = getDisplayedCall(state);
       if (displayedCall?.id === callLog.id) {
         displayedCall.answeredByName = callLog.answeredByName;
