@@ -12,6 +12,7 @@ export const ACCESS_POINT_ICONS: Record<AccessPoint['type'], IconName> = {
 export const EVENT_APPEARANCES = {
   remote_open: {icon: 'lock-open-variant-outline', tone: 'accent'},
   remote_open_failed: {icon: 'lock-alert-outline', tone: 'danger'},
+  remote_open_unconfirmed: {icon: 'lock-question', tone: 'warning'},
   visitor_entry: {icon: 'login', tone: 'success'},
   visitor_exit: {icon: 'logout', tone: 'secondary'},
   denied: {icon: 'cancel', tone: 'warning'},
@@ -24,13 +25,17 @@ export function isUnconfirmed(failureReason: AccessEvent['failureReason']): bool
 }
 
 export function describeAccessEvent(event: AccessEvent): Summary {
-  const isFailedOpening = event.kind === 'remote_open' && event.result === 'failed';
-  const kind = isFailedOpening ? 'remote_open_failed' : event.kind;
+  const kind = getDisplayedKind(event);
   return {
     ...EVENT_APPEARANCES[kind],
-    title: isUnconfirmed(event.failureReason)
-      ? i18n.t('access.event.unconfirmed')
-      : i18n.t(`access.event.${kind}`, {name: event.visitorName || i18n.t('access.visitor')}),
+    title: i18n.t(`access.event.${kind}`, {name: event.visitorName || i18n.t('access.visitor')}),
     detail: joinDetails(event.accessPointName, event.actorName),
   };
+}
+
+function getDisplayedKind({kind, failureReason}: AccessEvent): keyof typeof EVENT_APPEARANCES {
+  if (failureReason === null) {
+    return kind;
+  }
+  return isUnconfirmed(failureReason) ? 'remote_open_unconfirmed' : 'remote_open_failed';
 }

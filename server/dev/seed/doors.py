@@ -1,15 +1,22 @@
 from datetime import timedelta
+from io import BytesIO
 
 import time_machine
 from django.utils import timezone
 
+from dev.simulators.cameras.scenes import render_frame
 from dev.simulators.controllers.state import OFFLINE_DOOR_NAME, create_simulated_access_point
 from lintel.access.models import AccessEvent, AccessPoint, ControllerEvent
 from lintel.access.services import record_access_event
 from lintel.access.services.controller_events import ControllerReport, record_controller_event
 from lintel.accounts.models import StaffUser
 from lintel.alerts.models import Incident
-from lintel.alerts.services import acknowledge_incident, raise_incident, resolve_incident
+from lintel.alerts.services import (
+    acknowledge_incident,
+    attach_snapshot,
+    raise_incident,
+    resolve_incident,
+)
 from lintel.devices.health import Health, record_health
 
 
@@ -30,6 +37,17 @@ def seed_doors(staff_user: StaffUser) -> None:
         record_controller_event(ControllerReport(barrier.id, ControllerEvent.Kind.DENIED))
     with rewind_clock(minutes=3):
         record_controller_event(ControllerReport(gate.id, ControllerEvent.Kind.FORCED))
+
+
+def seed_forced_door_snapshot(staff_user: StaffUser) -> None:
+    """Add the camera and snapshot to the forced door's incident. Call after seed_cameras()."""
+    site = staff_user.get_site()
+    incident = Incident.objects.get(site=site, kind=Incident.Kind.FORCED_DOOR)
+    incident.camera_id = AccessPoint.objects.get(events__incident=incident).camera_id
+    incident.save()
+    jpeg = BytesIO()
+    render_frame(incident.location, incident.at.astimezone(site.zone_info)).save(jpeg, "JPEG")
+    attach_snapshot(incident.id, jpeg.getvalue())
 
 
 def seed_resolved_incident(staff_user: StaffUser) -> None:

@@ -1,6 +1,5 @@
 import uuid
 
-from django.conf import settings
 from django.urls import reverse
 from rest_framework import serializers
 
@@ -77,7 +76,7 @@ class IncidentSerializer(serializers.ModelSerializer[Incident]):
     def get_snapshot_url(self, incident: Incident) -> str | None:
         if not incident.snapshot:
             return None
-        return settings.PUBLIC_URL + reverse("incidents-snapshot", args=[incident.id])
+        return reverse("incidents-snapshot", args=[incident.id])
 
 
 class NewIncidentSerializer(serializers.Serializer[Incident]):

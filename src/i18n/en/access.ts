@@ -35,7 +35,7 @@ export const access = {
   event: {
     remote_open: 'Opened remotely',
     remote_open_failed: 'Opening failed',
-    unconfirmed: 'Opening not confirmed',
+    remote_open_unconfirmed: 'Opening not confirmed',
     visitor_entry: '{{name}} entered',
     visitor_exit: '{{name}} left',
     denied: 'Access denied',

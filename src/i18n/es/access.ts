@@ -36,7 +36,7 @@ export const access = {
   event: {
     remote_open: 'Apertura remota',
     remote_open_failed: 'Apertura fallida',
-    unconfirmed: 'Apertura sin confirmar',
+    remote_open_unconfirmed: 'Apertura sin confirmar',
     visitor_entry: '{{name}} entró',
     visitor_exit: '{{name}} salió',
     denied: 'Acceso denegado',

@@ -8,7 +8,6 @@ from lintel.sites.models import SiteScopedModel
 
 
 class FailureReason(models.TextChoices):
-    # After TIMEOUT or UNCONFIRMED, the door may have opened.
     TIMEOUT = "timeout", _("The controller did not answer in time.")
     UNCONFIRMED = "unconfirmed", _("The controller's answer was missing or not understood.")
     EXPIRED = "expired", _("The request arrived too late.")
@@ -19,6 +18,10 @@ class FailureReason(models.TextChoices):
     CERTIFICATE_UNTRUSTED = "certificate_untrusted", _("The certificate is not trusted.")
     ADDRESS_NOT_ALLOWED = "address_not_allowed", _("The address is outside the device networks.")
     NOT_MONOSTABLE = "not_monostable", _("The switch must be in monostable mode.")
+
+
+# After one of these, the door may have opened.
+INCONCLUSIVE_REASONS = (FailureReason.TIMEOUT, FailureReason.UNCONFIRMED)
 
 
 class AccessEvent(SiteScopedModel):

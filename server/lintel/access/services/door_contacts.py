@@ -5,7 +5,7 @@ from datetime import timedelta
 from django.db import transaction
 from django.utils import timezone
 
-from lintel.access.models import AccessEvent, ControllerEvent, FailureReason
+from lintel.access.models import INCONCLUSIVE_REASONS, AccessEvent, ControllerEvent
 from lintel.access.queries import lock_access_point
 from lintel.access.services.forced import record_forced_opening
 
@@ -17,7 +17,7 @@ CONTACT_BOUNCE_WINDOW = timedelta(seconds=2)
 
 UNLOCK_KINDS = [ControllerEvent.Kind.UNLOCK, ControllerEvent.Kind.EXIT_REQUEST]
 # The failure_reason of an open command that did, or may have, unlocked the door.
-POSSIBLY_OPENED_REASONS = ["", FailureReason.TIMEOUT, FailureReason.UNCONFIRMED]
+POSSIBLY_OPENED_REASONS = ["", *INCONCLUSIVE_REASONS]
 
 
 def review_door_openings() -> None:

@@ -1,4 +1,4 @@
-from lintel.access.models import AccessEvent
+from lintel.access.models import INCONCLUSIVE_REASONS, AccessEvent
 from lintel.access.serializers import AccessEventSerializer
 from lintel.alerts.models import Alert, SubjectType
 from lintel.alerts.services import raise_alert
@@ -30,4 +30,6 @@ def save_access_event(event: AccessEvent) -> None:
 
 
 def get_alert_kind(event: AccessEvent) -> Alert.Kind:
+    if event.failure_reason in INCONCLUSIVE_REASONS:
+        return Alert.Kind.REMOTE_OPEN_UNCONFIRMED
     return Alert.Kind.REMOTE_OPEN_FAILED if event.failure_reason else Alert.Kind(event.kind)

@@ -21,6 +21,12 @@ def test_failure_is_logged_as_timeout_at_original_time(post_failure):
     assert (event["failureReason"], event["at"]) == ("timeout", "2024-03-01T14:00:00Z")
 
 
+def test_timeout_is_an_unconfirmed_alert(post_failure):
+    post_failure()
+
+    assert Alert.objects.get().kind == "remote_open_unconfirmed"
+
+
 def test_logging_sends_no_command(controller, post_failure):
     post_failure()
 

@@ -164,6 +164,7 @@ class Migration(migrations.Migration):
                         choices=[
                             ("remote_open", "Remote Open"),
                             ("remote_open_failed", "Remote Open Failed"),
+                            ("remote_open_unconfirmed", "Remote Open Unconfirmed"),
                             ("visitor_entry", "Visitor Entry"),
                             ("visitor_exit", "Visitor Exit"),
                             ("denied", "Denied"),

@@ -14,6 +14,7 @@ class Alert(SiteScopedModel):
     class Kind(models.TextChoices):
         REMOTE_OPEN = "remote_open"
         REMOTE_OPEN_FAILED = "remote_open_failed"
+        REMOTE_OPEN_UNCONFIRMED = "remote_open_unconfirmed"
         VISITOR_ENTRY = "visitor_entry"
         VISITOR_EXIT = "visitor_exit"
         DENIED = "denied"

@@ -20,6 +20,10 @@ def test_staff_of_site_receive_snapshot(staff_client, snapshot_url, accept):
     assert (response["Content-Type"], response.getvalue()) == ("image/jpeg", JPEG_BYTES)
 
 
+def test_snapshot_url_is_relative_to_server_origin(snapshot_url):
+    assert snapshot_url.startswith("/incidents/")
+
+
 def test_snapshot_of_other_site_is_not_found(outsider_client, snapshot_url):
     assert outsider_client.get(snapshot_url).status_code == 404
 
