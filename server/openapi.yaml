@@ -2011,6 +2011,7 @@ components:
           enum:
           - remote_open
           - remote_open_failed
+          - remote_open_unconfirmed
           - visitor_entry
           - visitor_exit
           - denied
@@ -2020,7 +2021,7 @@ components:
           - incident_raised
           - incident_resolved
           type: string
-          x-spec-enum-id: 7253a03bae152c48
+          x-spec-enum-id: c3538011d48dd954
           readOnly: true
         subjectType:
           enum:

@@ -850,6 +850,7 @@ export type Alert = {
   kind:
     | 'remote_open'
     | 'remote_open_failed'
+    | 'remote_open_unconfirmed'
     | 'visitor_entry'
     | 'visitor_exit'
     | 'denied'

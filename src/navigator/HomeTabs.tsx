@@ -19,6 +19,8 @@ import {AlertsScreen} from '../screens/alerts/AlertsScreen';
 import {CamerasScreen} from '../screens/cameras/CamerasScreen';
 import {PackagesScreen} from '../screens/packages/PackagesScreen';
 import {VisitsScreen} from '../screens/visits/VisitsScreen';
+import {selectUnresolvedIncidentCount} from '../store/collections/incidents';
+import {useAppSelector} from '../store/hooks';
 import type {TabParams} from '../types/routes';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -45,6 +47,15 @@ export function HomeTabs(): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {top, right, bottom, left} = useSafeAreaInsets();
+  const incidentCount = useAppSelector(selectUnresolvedIncidentCount);
+  const badgeOptions: BottomTabNavigationOptions = {
+    tabBarBadge: incidentCount,
+    tabBarBadgeStyle: [
+      styles.label,
+      {backgroundColor: colors['danger-solid'], color: colors['on-primary']},
+    ],
+    tabBarAccessibilityLabel: t('alerts.tabLabel', {count: incidentCount}),
+  };
   return (
     <View
       className="flex-1 bg-page"
@@ -65,14 +76,17 @@ export function HomeTabs(): ReactElement {
           tabBarInactiveTintColor: colors.secondary,
           tabBarLabelPosition: 'below-icon',
           tabBarLabelStyle: styles.label,
-          tabBarBadgeStyle: styles.label,
           tabBarStyle: {height: TAB_BAR_HEIGHT + bottom},
         })}>
         <Tabs.Screen name="Visits" component={VisitsScreen} />
         <Tabs.Screen name="Packages" component={PackagesScreen} />
         <Tabs.Screen name="Access" component={AccessScreen} />
         <Tabs.Screen name="Cameras" component={CamerasScreen} />
-        <Tabs.Screen name="Alerts" component={AlertsScreen} />
+        <Tabs.Screen
+          name="Alerts"
+          component={AlertsScreen}
+          options={incidentCount > 0 ? badgeOptions : undefined}
+        />
       </Tabs.Navigator>
     </View>
   );

@@ -1,6 +1,7 @@
 import type {Incident} from '../api/generated';
 import {i18n} from '../i18n';
 import type {Appearance, Summary} from '../types/summary';
+import {formatInstant, type SiteDay} from './siteTime';
 import {joinDetails} from './text';
 
 type IncidentFields = Pick<Incident, 'kind' | 'title' | 'subjectType' | 'subjectName' | 'location'>;
@@ -23,6 +24,15 @@ export function describeIncident(incident: IncidentFields): Summary {
         ? joinDetails(subjectName, location && i18n.t('common.unit', {label: location}))
         : location,
   };
+}
+
+/** Adds the time and the number of occurrences to the detail. */
+export function describeIncidentWithTime(incident: Incident, today: SiteDay): Summary {
+  const {at, occurrenceCount} = incident;
+  const summary = describeIncident(incident);
+  const occurrences =
+    occurrenceCount > 1 && i18n.t('incidents.occurrences', {total: occurrenceCount});
+  return {...summary, detail: joinDetails(summary.detail, formatInstant(at, today), occurrences)};
 }
 
 /** The stored `title` of an automatic incident is in the site's language, not the user's. */

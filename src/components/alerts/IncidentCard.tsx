@@ -6,8 +6,7 @@ import {Pressable, View} from 'react-native';
 import type {Incident} from '../../api/generated';
 import type {Tone} from '../../constants/theme';
 import {useSiteToday} from '../../hooks/useClock';
-import {describeIncident} from '../../utils/incidents';
-import {formatInstant} from '../../utils/siteTime';
+import {describeIncidentWithTime} from '../../utils/incidents';
 import {joinDetails} from '../../utils/text';
 import {AppText} from '../common/AppText';
 import {Badge} from '../common/Badge';
@@ -24,9 +23,8 @@ export const IncidentCard = memo(({incident}: {incident: Incident}): ReactElemen
   const {t} = useTranslation();
   const navigation = useNavigation();
   const today = useSiteToday();
-  const {id, at, state, occurrenceCount} = incident;
-  const {icon, tone, title, detail} = describeIncident(incident);
-  const occurrences = occurrenceCount > 1 && t('incidents.occurrences', {total: occurrenceCount});
+  const {id, state} = incident;
+  const {icon, tone, title, detail} = describeIncidentWithTime(incident, today);
   const borderClass = state === 'open' ? 'border-danger-solid' : 'border-card-border';
   return (
     <View className={`rounded-card border bg-card ${borderClass}`}>
@@ -42,9 +40,7 @@ export const IncidentCard = memo(({incident}: {incident: Incident}): ReactElemen
             </AppText>
             <Badge tone={STATE_TONES[state]} label={t(`incidents.state.${state}`)} />
           </View>
-          <AppText variant="detail">
-            {joinDetails(detail, formatInstant(at, today), occurrences)}
-          </AppText>
+          <AppText variant="detail">{detail}</AppText>
         </View>
       </Pressable>
       {state === 'open' && (

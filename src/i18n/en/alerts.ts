@@ -11,7 +11,7 @@ export const alerts = {
   needsAttention: 'Needs attention',
   unread: 'Unread',
   missedCall: 'Missed call',
-  overstay: '{{name}} stayed past their time',
+  overstay: '{{name}} overstayed',
   resolved: 'Resolved: {{title}}',
   empty: {
     title: 'All quiet',
@@ -35,7 +35,8 @@ export const incidents = {
   occurrences: '{{total}} times',
   resolvedSection: 'Resolved incidents',
   empty: {title: 'No incidents', message: 'Report anything the next shift should follow up.'},
-  snapshot: 'Camera picture from the time of the incident',
+  snapshot: 'Camera picture',
+  snapshotCaption: 'Taken when it happened',
   timeline: {title: 'Timeline', reported: 'Reported', detected: 'Detected'},
   acknowledge: {
     action: 'Acknowledge',
@@ -44,8 +45,10 @@ export const incidents = {
   },
   resolve: {
     action: 'Resolve',
+    title: 'Resolve incident',
+    submit: 'Mark resolved',
     note: 'What was done',
-    placeholder: 'Checked the door and locked it again',
+    placeholder: 'What you found, and how it ended',
     required: 'Write what was done before resolving.',
     done: 'Incident resolved',
   },

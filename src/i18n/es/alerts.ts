@@ -23,7 +23,7 @@ export const incidents = {
   title: 'Incidente',
   kind: {
     forced_door: 'Puerta forzada',
-    deny_list_match: 'Visitante con ingreso prohibido',
+    deny_list_match: 'Visitante con acceso restringido',
     device_offline: {
       door: 'Puerta sin conexión',
       camera: 'Cámara sin conexión',
@@ -39,7 +39,8 @@ export const incidents = {
   occurrences: '{{total}} veces',
   resolvedSection: 'Incidentes resueltos',
   empty: {title: 'No hay incidentes', message: 'Reporta lo que el próximo turno deba revisar.'},
-  snapshot: 'Imagen de la cámara en el momento del incidente',
+  snapshot: 'Imagen de la cámara',
+  snapshotCaption: 'Tomada cuando ocurrió',
   timeline: {title: 'Cronología', reported: 'Reportado', detected: 'Detectado'},
   acknowledge: {
     action: 'Atender',
@@ -48,8 +49,10 @@ export const incidents = {
   },
   resolve: {
     action: 'Resolver',
+    title: 'Resolver incidente',
+    submit: 'Marcar como resuelto',
     note: 'Qué se hizo',
-    placeholder: 'Revisé la puerta y volví a cerrarla',
+    placeholder: 'Qué encontraste y cómo terminó',
     required: 'Escribe qué se hizo antes de resolver.',
     done: 'Incidente resuelto',
   },

@@ -1,3 +1,52 @@
-export function IncidentDetailScreen(): null {
-  return null;
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {RelatedLinks} from '../../components/access/RelatedLinks';
+import {AcknowledgeButton} from '../../components/alerts/AcknowledgeButton';
+import {IncidentSnapshot} from '../../components/alerts/IncidentSnapshot';
+import {IncidentSummaryCard} from '../../components/alerts/IncidentSummaryCard';
+import {IncidentTimeline} from '../../components/alerts/IncidentTimeline';
+import {ResolveButton} from '../../components/alerts/ResolveButton';
+import {AppText} from '../../components/common/AppText';
+import {Card} from '../../components/common/Card';
+import {QueryFallback} from '../../components/common/QueryFallback';
+import {Screen} from '../../components/common/Screen';
+import {useIncident} from '../../hooks/useIncident';
+import type {ScreenProps} from '../../types/routes';
+
+export function IncidentDetailScreen({route}: ScreenProps<'IncidentDetail'>): ReactElement {
+  const {t} = useTranslation();
+  const {incidentId} = route.params;
+  const {incident, error, refetch} = useIncident(incidentId);
+  if (!incident) {
+    return (
+      <Screen title={t('incidents.title')}>
+        <QueryFallback error={error} onRetry={refetch} />
+      </Screen>
+    );
+  }
+
+  const footersByState = {
+    open: <AcknowledgeButton incidentId={incidentId} />,
+    // A notification can replace `incidentId`. The key keeps a note from moving to that incident.
+    acknowledged: <ResolveButton key={incidentId} incidentId={incidentId} />,
+    resolved: null,
+  };
+  return (
+    <Screen title={t('incidents.title')} footer={footersByState[incident.state]}>
+      <IncidentSummaryCard incident={incident} />
+      {incident.note !== '' && (
+        <Card className="gap-1">
+          <AppText variant="label">{t('incidents.resolve.note')}</AppText>
+          <AppText selectable>{incident.note}</AppText>
+        </Card>
+      )}
+      {incident.snapshotUrl !== null && <IncidentSnapshot path={incident.snapshotUrl} />}
+      <RelatedLinks
+        cameraId={incident.subjectType === 'camera' ? incident.subjectId : incident.cameraId}
+        visitId={incident.subjectType === 'visit' ? incident.subjectId : null}
+      />
+      <IncidentTimeline incident={incident} />
+    </Screen>
+  );
 }

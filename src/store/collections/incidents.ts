@@ -2,7 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 
 import {api, type Incident} from '../../api/generated';
 import {isStaleRow} from '../../api/listApi';
-import type {AppThunk} from '../types';
+import type {AppThunk, RootState} from '../types';
 import {createCollection} from './createCollection';
 import {createFeed} from './createFeed';
 
@@ -24,6 +24,10 @@ export const selectUnresolvedIncidents = createSelector([unresolvedIncidents.sel
     ...incidents.filter(({state}) => state === 'acknowledged'),
   ];
 });
+
+export function selectUnresolvedIncidentCount(state: RootState): number {
+  return selectUnresolvedIncidents(state).length;
+}
 
 /** Updates every cache entry that can hold `incident`. */
 export function cacheIncident(incident: Incident): AppThunk {
