@@ -1,6 +1,5 @@
-import {AppState} from 'react-native';
-
 import {addTagTypes, api} from '../../api/generated';
+import {onAppStateChange} from '../../utils/appState';
 import {selectConnectionStatus} from '../slices/connectionSlice';
 import type {SiteContext} from '../types';
 
@@ -32,10 +31,9 @@ export function startRefetchListener({
     }
   });
 
-  const appStateSubscription = AppState.addEventListener('change', appState => {
+  onAppStateChange(signal, appState => {
     if (appState === 'active') {
       refetchAll();
     }
   });
-  signal.addEventListener('abort', () => appStateSubscription.remove());
 }
