@@ -15,6 +15,9 @@ class ForwardCursorPagination(CursorPagination):
     page_size = 50
     page_size_query_param = "pageSize"
     max_page_size = 500
+    # Rows that tie on the first ordering field, such as all visits inside, are paged by offset.
+    # Past DRF's default cutoff of 1,000, `next` would name the same page forever.
+    offset_cutoff = 100_000
 
     def get_ordering(self, request: Request, queryset: Any, view: Any) -> tuple[str, ...]:
         return tuple(view.ordering)

@@ -2,6 +2,7 @@ from datetime import datetime
 
 import pytest
 
+from lintel.visits.models import Visit
 from lintel.visits.tests.factories import VisitFactory
 from tests.support.accounts import create_client
 
@@ -10,6 +11,10 @@ LAST_YEAR = datetime.fromisoformat("2026-03-01T15:00:00Z")
 
 def list_names(client, **query):
     return [visit["visitorName"] for visit in client.get("/visits", query).json()["results"]]
+
+
+def get_page(client, cursor=""):
+    return client.get("/visits", {"pageSize": 500, "cursor": cursor}).json()
 
 
 @pytest.mark.parametrize(
@@ -92,3 +97,11 @@ def test_list_takes_two_queries(staff_client, site, django_assert_num_queries):
 
     with django_assert_num_queries(2):
         staff_client.get("/visits")
+
+
+def test_pagination_ends_with_1501_visitors_inside(staff_client, site, unit):
+    Visit.objects.bulk_create(VisitFactory.build_batch(1501, site=site, unit=unit, state="inside"))
+    second_page = get_page(staff_client, get_page(staff_client)["next"])
+    third_page = get_page(staff_client, second_page["next"])
+
+    assert get_page(staff_client, third_page["next"])["next"] is None
