@@ -1,6 +1,6 @@
 """Entry and exit. Two guards may record the same movement; the second changes nothing."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 from uuid import UUID
 
@@ -51,6 +51,9 @@ def mark_exit(visit_id: UUID, movement: Movement) -> Visit:
         return visit
     require_state(visit, Visit.State.INSIDE)
 
+    # A queued exit can be older than the entry that another phone recorded.
+    if visit.entered_at is not None and movement.at < visit.entered_at:
+        movement = replace(movement, at=visit.entered_at)
     visit.state = Visit.State.LEFT
     visit.left_at = movement.at
     release_parking_space(visit)

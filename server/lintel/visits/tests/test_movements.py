@@ -80,6 +80,12 @@ def test_movement_keeps_original_time(staff_client, inside_visit_url):
     assert staff_client.get(inside_visit_url).json()["enteredAt"] == "2027-03-01T14:00:00Z"
 
 
+def test_exit_time_is_clamped_to_entry_time(staff_client, inside_visit_url):
+    response = staff_client.post(f"{inside_visit_url}/exit", {"at": "2027-03-01T13:00:00Z"})
+
+    assert response.json()["leftAt"] == "2027-03-01T14:00:00Z"
+
+
 def test_future_movement_time_is_clamped(staff_client, visit_url):
     response = staff_client.post(f"{visit_url}/entry", {"at": "2027-03-01T16:00:00Z"})
 
