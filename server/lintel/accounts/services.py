@@ -30,6 +30,19 @@ def sign_in(request: HttpRequest, *, email: str, password: str) -> StaffSession:
 
     # django-axes resets the failure count on this signal.
     user_logged_in.send(StaffUser, request=request, user=user)
+    return create_session(user)
+
+
+@transaction.atomic
+def create_session(user: StaffUser) -> StaffSession:
+    """Raises InvalidCredentialsError if the password changed after `user` was loaded.
+
+    Otherwise a sign-in that is still hashing the old password would outlive revoke_sessions().
+    """
+    users = StaffUser.objects.select_for_update(no_key=True)
+    if not users.filter(id=user.id, password=user.password).exists():
+        raise InvalidCredentialsError
+
     user.sessions.filter(refreshed_at__lte=timezone.now() - SESSION_IDLE_TIMEOUT).delete()
     return StaffSession.objects.create(user=user)
 

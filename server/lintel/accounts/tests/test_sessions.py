@@ -4,7 +4,8 @@ import pytest
 from django.utils import timezone
 
 from lintel.accounts.models import StaffUser
-from lintel.accounts.services import revoke_sessions
+from lintel.accounts.passwords import change_password
+from lintel.accounts.services import InvalidCredentialsError, create_session, revoke_sessions
 from lintel.accounts.tests.factories import PASSWORD
 from tests.support.accounts import JsonClient
 
@@ -97,3 +98,10 @@ def test_revoke_sessions_invalidates_refresh_token(tokens, staff_user):
     revoke_sessions(staff_user)
 
     assert refresh_session(tokens).status_code == 401
+
+
+def test_password_change_during_sign_in_creates_no_session(staff_user):
+    change_password(StaffUser.objects.get(), "violet harbour")
+
+    with pytest.raises(InvalidCredentialsError):
+        create_session(staff_user)
