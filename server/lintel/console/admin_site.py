@@ -3,6 +3,8 @@ from functools import wraps
 from typing import Any
 
 from django.contrib.auth.views import PasswordChangeView
+from django.core.exceptions import BadRequest, ValidationError
+from django.db import DataError
 from django.http import HttpRequest, HttpResponse, HttpResponseBase
 from django.shortcuts import redirect
 from django.template.response import TemplateResponse
@@ -34,6 +36,19 @@ def use_site_timezone(view: View) -> View:
     return run_view
 
 
+def reject_malformed_values(view: View) -> View:
+    """Respond 400 to a malformed id or a NUL character, which Django's admin passes to the ORM."""
+
+    @wraps(view)
+    def run_view(request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponseBase:
+        try:
+            return view(request, *args, **kwargs)
+        except (DataError, ValidationError) as error:
+            raise BadRequest("A request parameter is not a valid query value.") from error
+
+    return run_view
+
+
 class ConsoleLoginForm(AuthenticationForm):
     error_messages = {
         **AuthenticationForm.error_messages,
@@ -47,7 +62,7 @@ class ConsoleSite(UnfoldAdminSite):
     login_form = ConsoleLoginForm
 
     def admin_view(self, view: View, cacheable: bool = False) -> Any:
-        return super().admin_view(use_site_timezone(view), cacheable)
+        return super().admin_view(reject_malformed_values(use_site_timezone(view)), cacheable)
 
     def extra_urls(self) -> list[URLPattern]:
         return [

@@ -52,7 +52,7 @@ class ConsoleAdmin(RolePermissionsMixin, ModelAdmin):
 
     def lookup_allowed(self, lookup: str, value: str, request: HttpRequest) -> bool:
         """Allow only `list_filter`. Django accepts any column in the query string, hashes too."""
-        is_listed = lookup.split("__")[0] in self.list_filter
+        is_listed = lookup.removesuffix("__exact") in self.list_filter
         return is_listed and super().lookup_allowed(lookup, value, request)
 
     def get_search_results(
