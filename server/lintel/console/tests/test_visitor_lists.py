@@ -1,5 +1,6 @@
 from lintel.console.tests.pages import get_form_errors
 from lintel.sites.admin_base.scoping import get_row_url
+from lintel.units.tests.factories import UnitFactory
 from lintel.visits.models import DenyListEntry, DenyListMatch, RecurringAuthorization
 from lintel.visits.tests.factories import DenyListEntryFactory, VisitFactory
 
@@ -50,3 +51,19 @@ def test_matched_deny_list_entry_is_deleted(site, console_client):
     console_client.post(get_row_url(entry, "delete"), {"post": "yes"})
 
     assert DenyListEntry.objects.count() == 0
+
+
+def test_form_keeps_stored_inactive_unit_selected(site, console_client):
+    entry = DenyListEntryFactory(site=site, unit=UnitFactory(site=site, active=False))
+
+    assert (
+        f'<option value="{entry.unit_id}" selected>' in console_client.get(get_row_url(entry)).text
+    )
+
+
+def test_new_entry_rejects_inactive_unit(site, console_client):
+    unit = UnitFactory(site=site, active=False)
+
+    response = add_deny_list_entry(console_client, plate="AB12CD", unit=unit.id)
+
+    assert list(get_form_errors(response)) == ["unit"]

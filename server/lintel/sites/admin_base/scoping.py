@@ -5,7 +5,7 @@ from typing import Any
 from django import forms
 from django.contrib import admin
 from django.contrib.admin.options import BaseModelAdmin
-from django.db.models import ForeignKey, Model, QuerySet
+from django.db.models import ForeignKey, Model, Q, QuerySet
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
 from django.template.response import TemplateResponse
@@ -78,6 +78,16 @@ class SiteScopedForm(forms.ModelForm[Any]):
         self.instance.site = self.site
         if active_field := self.fields.get("active"):
             active_field.help_text = _("Switch off to remove it from the app. Its history is kept.")
+        self.exclude_inactive_choices()
+
+    def exclude_inactive_choices(self) -> None:
+        """Keep the stored choice even if it is inactive, so that an edit does not clear it."""
+        for name, field in self.fields.items():
+            if not isinstance(field, forms.ModelChoiceField) or field.queryset is None:
+                continue
+            if hasattr(field.queryset.model, "active"):
+                stored_id = getattr(self.instance, f"{name}_id")
+                field.queryset = field.queryset.filter(Q(active=True) | Q(id=stored_id))
 
 
 class SiteScopeMixin(RolePermissionsMixin):
@@ -99,8 +109,6 @@ class SiteScopeMixin(RolePermissionsMixin):
     ) -> Any:
         related_model = db_field.remote_field.model
         choices = self.admin_site.get_model_admin(related_model).get_queryset(request)
-        if hasattr(related_model, "active"):
-            choices = choices.filter(active=True)
         return super().formfield_for_foreignkey(db_field, request, queryset=choices, **kwargs)
 
 
