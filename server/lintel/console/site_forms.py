@@ -1,5 +1,3 @@
-import zoneinfo
-from functools import cache
 from typing import Any
 
 from django import forms
@@ -13,7 +11,7 @@ from unfold.widgets import (
 from lintel.accounts.models import StaffUser, StaffUserManager
 from lintel.console import services
 from lintel.sites.models import Site
-from lintel.sites.validators import INVALID_NETWORK_MESSAGE
+from lintel.sites.validators import INVALID_NETWORK_MESSAGE, list_timezone_names
 
 
 class SiteForm(forms.ModelForm[Site]):
@@ -70,6 +68,5 @@ class NewSiteForm(SiteForm):
         )
 
 
-@cache
 def list_timezone_choices() -> list[tuple[str, str]]:
-    return [(name, name.replace("_", " ")) for name in sorted(zoneinfo.available_timezones())]
+    return [(name, name.replace("_", " ")) for name in list_timezone_names()]

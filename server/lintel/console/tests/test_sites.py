@@ -55,6 +55,7 @@ def test_setting_password_signs_administrator_in(client):
     ("overrides", "expected_message"),
     [
         ({"timezone": "Madrid"}, "--timezone: “Madrid” is not a time zone"),
+        ({"timezone": "localtime"}, "--timezone: “localtime” is not a time zone"),
         ({"device_networks": "192.168.10"}, "--device-networks: .*“192.168.10” is not a network"),
         ({"administrator_email": "irene"}, "--administrator-email: Enter a valid email"),
     ],
