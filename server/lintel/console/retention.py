@@ -11,6 +11,7 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from lintel.alerts.models import Alert, Incident, SubjectType
+from lintel.cameras.models import Camera
 from lintel.packages.models import Package
 from lintel.shifts.models import ShiftNote
 from lintel.sites.models import Site
@@ -26,6 +27,7 @@ def erase_expired_data(site: Site) -> None:
     erase_visits(site, cutoff)
     erase_packages(site, cutoff)
     erase_incidents(site, cutoff)
+    erase_camera_thumbnails(site, cutoff)
     clear_text(Alert.objects.filter(site=site, at__lt=cutoff), "subject_name")
     ShiftNote.objects.filter(site=site, created_at__lt=cutoff).delete()
     cutoff_day = timezone.localdate(cutoff, site.zone_info)
@@ -67,6 +69,13 @@ def erase_incidents(site: Site, cutoff: datetime) -> None:
     resolved_incidents = incidents.filter(state=Incident.State.RESOLVED)
     clear_text(resolved_incidents, "description", "note")
     clear_text(resolved_incidents.filter(kind=Incident.Kind.MANUAL), "title")
+
+
+def erase_camera_thumbnails(site: Site, cutoff: datetime) -> None:
+    """No check replaces the last thumbnail of an inactive or offline camera."""
+    cameras = Camera.objects.filter(site=site, thumbnail_at__lt=cutoff)
+    delete_files(cameras, "thumbnail")
+    cameras.filter(thumbnail="").update(thumbnail_at=None, thumbnail_checksum="")
 
 
 def clear_text(rows: QuerySet[Any], *field_names: str) -> None:

@@ -8,6 +8,7 @@ from django.core.files.storage import default_storage
 from django.db import models
 
 from lintel.alerts.tests.factories import AlertFactory, IncidentFactory
+from lintel.cameras.tests.factories import CameraFactory
 from lintel.console.tasks import apply_retention
 from lintel.packages.tests.factories import PackageFactory
 from lintel.shifts.tests.factories import ShiftNoteFactory
@@ -137,3 +138,11 @@ def test_expired_change_history_is_deleted(administrator):
     )
 
     assert reload_after_retention(entry) is None
+
+
+def test_expired_camera_thumbnail_is_deleted():
+    CameraFactory(thumbnail=ContentFile(b"frame", name="frame.jpg"), thumbnail_at=EXPIRED_TIME)
+
+    apply_retention()
+
+    assert not default_storage.exists("frame.jpg")
