@@ -1,7 +1,8 @@
 from typing import Any
+from uuid import UUID
 
 from rest_framework import status
-from rest_framework.exceptions import APIException
+from rest_framework.exceptions import APIException, ValidationError
 
 
 class ApiError(APIException):
@@ -30,3 +31,10 @@ class BodyTooLargeError(ApiError):
 
     def __init__(self, *, max_bytes: int) -> None:
         super().__init__(f"Request body exceeds {max_bytes} bytes.")
+
+
+class IdUnavailableError(ValidationError):
+    """The client chose an id that an unrelated row already has."""
+
+    def __init__(self, id_field: str, row_id: UUID) -> None:
+        super().__init__({id_field: f"Id {row_id} is not available."})

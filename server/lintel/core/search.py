@@ -22,12 +22,17 @@ def build_search_text(*values: str) -> str:
     return "".join(f" {word}" for word in split_search_words(" ".join(values)))
 
 
+def has_trigram(words: list[str]) -> bool:
+    """Return whether `words` are long enough for build_indexed_filter()."""
+    return len("".join(words)) >= TRIGRAM_LENGTH
+
+
 def build_substring_filter(words: list[str]) -> Q:
     return Q(*[Q(search_text__contains=word) for word in words])
 
 
 def build_indexed_filter(words: list[str]) -> Q:
-    """Return a filter that the trigram index serves, given TRIGRAM_LENGTH characters in total."""
+    """Return a filter that the trigram index serves. Requires has_trigram(words)."""
     if any(len(word) >= TRIGRAM_LENGTH for word in words):
         return build_substring_filter(words)
     # Short words yield trigrams only as word prefixes ("li wu") or concatenated ("ab 12").

@@ -3,6 +3,7 @@ from uuid import UUID
 from django.db import transaction
 
 from lintel.accounts.models import StaffUser
+from lintel.core.locks import lock_row
 from lintel.core.serializers import serialize_row
 from lintel.realtime.publishing import publish_event
 from lintel.shifts.models import ShiftNote, ShiftNoteConfirmation
@@ -22,7 +23,7 @@ def confirm_shift_note(note_id: UUID, *, user: StaffUser) -> ShiftNote:
     """Record that `user` read the note. A repeated confirmation keeps the first time."""
     site = user.get_site()
     # The lock makes the published note include a concurrent confirmation.
-    ShiftNote.objects.select_for_update(no_key=True).values("id").get(id=note_id, site=site)
+    lock_row(ShiftNote, id=note_id, site=site)
     confirmation = ShiftNoteConfirmation(site=site, note_id=note_id, user=user)
     ShiftNoteConfirmation.objects.bulk_create([confirmation], ignore_conflicts=True)
     note = select_shift_notes().get(id=note_id)

@@ -1,5 +1,6 @@
 from typing import TYPE_CHECKING, cast
 
+from django.http import HttpRequest
 from rest_framework.exceptions import PermissionDenied
 from rest_framework.permissions import BasePermission
 from rest_framework.request import Request
@@ -15,8 +16,8 @@ class SiteNotConfiguredError(PermissionDenied):
     default_detail = "The user has no site, or the site is not configured."
 
 
-def get_request_user(request: Request) -> "StaffUser":
-    """Return the user of a request that passed IsAuthenticated."""
+def get_request_user(request: HttpRequest) -> "StaffUser":
+    """Return the user of an authenticated API or console request."""
     return cast("StaffUser", request.user)
 
 

@@ -10,7 +10,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.viewsets import ReadOnlyModelViewSet
 
-from lintel.core.errors import ConflictError
+from lintel.core.errors import ConflictError, IdUnavailableError
 from lintel.core.serializers import serialize_row, validate_body
 from lintel.sites.models import Site, SiteScopedModel
 from lintel.sites.permissions import get_request_user
@@ -79,7 +79,7 @@ class SiteScopedViewSet(ReadOnlyModelViewSet[Row]):
     def find_repeated_row(self, model: type[RepeatedRow], id_field: str) -> RepeatedRow | None:
         """Return the stored row whose id the body's `id_field` repeats.
 
-        Raises ValidationError if a row of another site has that id.
+        Raises IdUnavailableError if a row of another site has that id.
         """
         try:
             row_id = UUID(str(dict(self.request.data).get(id_field)))
@@ -87,5 +87,5 @@ class SiteScopedViewSet(ReadOnlyModelViewSet[Row]):
             return None
         row = model._default_manager.filter(id=row_id).first()
         if row is not None and row.site_id != self.site.id:
-            raise ValidationError({id_field: f"Id {row_id} is not available."})
+            raise IdUnavailableError(id_field, row_id)
         return row

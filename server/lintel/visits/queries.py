@@ -4,9 +4,9 @@ from django.db.models import Q, QuerySet
 from django.utils import timezone
 
 from lintel.core.search import (
-    TRIGRAM_LENGTH,
     build_indexed_filter,
     build_substring_filter,
+    has_trigram,
     split_search_words,
 )
 from lintel.sites.models import Site
@@ -40,7 +40,7 @@ def search_visits(visits: QuerySet[Visit], site: Site, search: str) -> QuerySet[
     """Search all history from TRIGRAM_LENGTH characters, and current visits below that."""
     words = split_search_words(search)
     listed_visits = exclude_cancelled(visits)
-    if len("".join(words)) >= TRIGRAM_LENGTH:
+    if has_trigram(words):
         return listed_visits.filter(build_indexed_filter(words))
     return filter_current_visits(listed_visits, site).filter(build_substring_filter(words))
 

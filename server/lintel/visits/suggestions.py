@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from lintel.core.search import TRIGRAM_LENGTH, build_indexed_filter, split_search_words
+from lintel.core.search import build_indexed_filter, has_trigram, split_search_words
 from lintel.sites.models import Site
 from lintel.visits.identity import build_identifier_key, split_name_parts
 from lintel.visits.models import Visit
@@ -16,7 +16,7 @@ MAX_CANDIDATE_COUNT = 100
 def suggest_visitors(site: Site, search: str) -> list[Visit]:
     """Return the latest visit of each visitor who matches `search`, most recent first."""
     words = split_search_words(search)
-    if len("".join(words)) < TRIGRAM_LENGTH:
+    if not has_trigram(words):
         return []
 
     candidates = (

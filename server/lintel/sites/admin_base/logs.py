@@ -16,8 +16,8 @@ from unfold.paginator import InfinitePaginator
 
 from lintel.core.search import (
     MAX_SEARCH_LENGTH,
-    TRIGRAM_LENGTH,
     build_indexed_filter,
+    has_trigram,
     split_search_words,
 )
 from lintel.sites.admin_base.export import ExportForm, build_column, stream_csv
@@ -120,7 +120,7 @@ class SearchableLogAdmin(ExportableLogAdmin):
         if not search_term:
             return queryset, False
         words = split_search_words(search_term[:MAX_SEARCH_LENGTH])
-        if len("".join(words)) < TRIGRAM_LENGTH:
+        if not has_trigram(words):
             self.message_user(request, _("Type at least three letters or digits."))
             return queryset.none(), False
         return queryset.filter(build_indexed_filter(words)), False

@@ -6,6 +6,7 @@ from dataclasses import dataclass, field
 from django.db import models, transaction
 from django.utils.translation import gettext_lazy as _
 
+from lintel.core.locks import lock_row
 from lintel.sites.models import Site
 from lintel.units.models import Resident, Unit
 from lintel.units.roster.errors import CellError, RosterCellsError
@@ -32,7 +33,7 @@ class ImportPlan:
 def import_roster(site: Site, roster: Roster) -> ImportPlan:
     """Add and update units and residents. Deletes no row and clears no value."""
     # The lock makes a double submit see the first one's rows instead of duplicating them.
-    Site.objects.select_for_update(no_key=True).get(id=site.id)
+    lock_row(Site, id=site.id)
     plan = plan_import(site, roster)
     Unit.objects.bulk_create(plan.new_units)
     Unit.objects.filter(id__in=[unit.id for unit in plan.restored_units]).update(active=True)

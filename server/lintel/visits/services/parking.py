@@ -4,6 +4,7 @@ from django.db import DatabaseError, connection
 from django.utils import timezone
 
 from lintel.core.errors import ConflictError
+from lintel.core.locks import lock_row
 from lintel.sites.models import Site
 from lintel.visits.models import ParkingAssignment, ParkingIssue, ParkingSpace, Visit
 
@@ -66,8 +67,7 @@ def lock_site_parking(visit: Visit) -> None:
     """Serialize the site's assignments. The exclusion constraint alone causes deadlocks."""
     with connection.cursor() as cursor:
         cursor.execute("SELECT set_config('lock_timeout', %s, true)", [f"{LOCK_TIMEOUT_MS}ms"])
-    # no_key=True leaves inserts that reference the site unblocked.
-    Site.objects.select_for_update(no_key=True).values("id").get(id=visit.site_id)
+    lock_row(Site, id=visit.site_id)
 
 
 def choose_free_space(visit: Visit, *, preferred_space: ParkingSpace | None) -> ParkingSpace:

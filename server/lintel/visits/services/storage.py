@@ -5,6 +5,7 @@ from uuid import UUID
 from rest_framework.exceptions import ValidationError
 
 from lintel.core.errors import InvalidTransitionError
+from lintel.core.locks import lock_row
 from lintel.core.search import build_search_text
 from lintel.core.serializers import serialize_row
 from lintel.realtime.publishing import publish_event
@@ -17,7 +18,7 @@ from lintel.visits.serializers import VisitSerializer
 
 def lock_visit(visit_id: UUID, site: Site) -> Visit:
     # Locking through a join can return a stale joined row after a wait, so the lock stands alone.
-    Visit.objects.select_for_update(no_key=True).values("id").get(id=visit_id, site=site)
+    lock_row(Visit, id=visit_id, site=site)
     return select_visits().get(id=visit_id)
 
 
