@@ -6,6 +6,7 @@ from django.utils.translation import gettext_lazy as _
 from unfold.widgets import UnfoldAdminPasswordWidget
 
 from lintel.accounts.models import StaffUser, StaffUserManager
+from lintel.core.lengths import MAX_PASSWORD_LENGTH
 
 
 class StaffUserForm(forms.ModelForm[StaffUser]):
@@ -14,7 +15,7 @@ class StaffUserForm(forms.ModelForm[StaffUser]):
         help_text=_("Leave empty to keep the current password."),
         required=False,
         strip=False,
-        max_length=1024,
+        max_length=MAX_PASSWORD_LENGTH,
         widget=UnfoldAdminPasswordWidget({"autocomplete": "new-password"}),
     )
 

@@ -8,8 +8,10 @@ from django.db.models.functions import Lower
 from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 
+from lintel.core.lengths import MAX_NAME_LENGTH
 from lintel.sites.models import Site
 
+MAX_PUSH_TOKEN_LENGTH = 200
 SESSION_IDLE_TIMEOUT = timedelta(days=30)
 
 
@@ -43,11 +45,11 @@ class StaffUser(AbstractBaseUser):
         verbose_name=_("site"),
     )
     email = models.EmailField(_("email"), unique=True)
-    name = models.CharField(_("name"), max_length=120)
+    name = models.CharField(_("name"), max_length=MAX_NAME_LENGTH)
     role = models.CharField(_("role"), max_length=8, choices=Role, default=Role.STAFF)
     is_active = models.BooleanField(_("active"), default=True)
     is_superuser = models.BooleanField(_("platform operator"), default=False)
-    push_token = models.CharField(max_length=200, blank=True, editable=False)
+    push_token = models.CharField(max_length=MAX_PUSH_TOKEN_LENGTH, blank=True, editable=False)
 
     objects: ClassVar[StaffUserManager] = StaffUserManager()
 

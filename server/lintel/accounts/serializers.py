@@ -2,10 +2,13 @@ from typing import Any
 
 from rest_framework import serializers
 
-from lintel.accounts.models import StaffUser
+from lintel.accounts.models import MAX_PUSH_TOKEN_LENGTH, StaffUser
 from lintel.core.fields import OptionalTextField
+from lintel.core.lengths import MAX_EMAIL_LENGTH, MAX_PASSWORD_LENGTH
 from lintel.sites.fields import SiteRelatedField
 from lintel.sites.serializers import SiteSerializer
+
+MAX_JWT_LENGTH = 1024
 
 
 class StaffUserSerializer(serializers.ModelSerializer[StaffUser]):
@@ -20,24 +23,24 @@ class StaffUserSerializer(serializers.ModelSerializer[StaffUser]):
 
 
 class ProfileUpdateSerializer(serializers.Serializer[Any]):
-    push_token = OptionalTextField(max_length=200)
+    push_token = OptionalTextField(max_length=MAX_PUSH_TOKEN_LENGTH)
 
 
 class CredentialsSerializer(serializers.Serializer[Any]):
-    email = serializers.CharField(max_length=254)
-    password = serializers.CharField(max_length=1024, trim_whitespace=False)
+    email = serializers.CharField(max_length=MAX_EMAIL_LENGTH)
+    password = serializers.CharField(max_length=MAX_PASSWORD_LENGTH, trim_whitespace=False)
 
 
 class PasswordResetSerializer(serializers.Serializer[Any]):
-    email = serializers.EmailField(max_length=254)
+    email = serializers.EmailField(max_length=MAX_EMAIL_LENGTH)
 
 
 class AccessTokenSerializer(serializers.Serializer[Any]):
-    token = serializers.CharField(max_length=1024)
+    token = serializers.CharField(max_length=MAX_JWT_LENGTH)
 
 
 class RefreshTokenSerializer(serializers.Serializer[Any]):
-    refresh_token = serializers.CharField(max_length=1024)
+    refresh_token = serializers.CharField(max_length=MAX_JWT_LENGTH)
 
 
 class SignInResultSerializer(AccessTokenSerializer, RefreshTokenSerializer):

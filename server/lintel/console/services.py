@@ -2,6 +2,7 @@ from django.db import transaction
 
 from lintel.accounts.models import StaffUser
 from lintel.accounts.staff import create_staff_user
+from lintel.core.lengths import MAX_NAME_LENGTH
 from lintel.sites.models import Site
 from lintel.units.models import Unit
 
@@ -17,7 +18,7 @@ def create_site(site: Site, *, administrator_email: str, administrator_name: str
     administrator = StaffUser(
         site=site,
         email=administrator_email,
-        name=administrator_name or administrator_email.partition("@")[0][:120],
+        name=administrator_name or administrator_email.partition("@")[0][:MAX_NAME_LENGTH],
         role=StaffUser.Role.ADMIN,
     )
     create_staff_user(administrator)

@@ -10,6 +10,7 @@ from unfold.widgets import (
 
 from lintel.accounts.models import StaffUser, StaffUserManager
 from lintel.console import services
+from lintel.core.lengths import MAX_EMAIL_LENGTH, MAX_NAME_LENGTH
 from lintel.sites.models import Site
 from lintel.sites.validators import INVALID_NETWORK_MESSAGE, list_timezone_names
 
@@ -44,13 +45,13 @@ class NewSiteForm(SiteForm):
     administrator_email = forms.EmailField(
         label=_("Administrator's email"),
         help_text=_("They get a link to set their password."),
-        max_length=254,
+        max_length=MAX_EMAIL_LENGTH,
         widget=UnfoldAdminEmailInputWidget,
     )
     administrator_name = forms.CharField(
         label=_("Administrator's name"),
         required=False,
-        max_length=120,
+        max_length=MAX_NAME_LENGTH,
         widget=UnfoldAdminTextInputWidget,
     )
 

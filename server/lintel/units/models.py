@@ -3,12 +3,13 @@ from django.db.models.functions import Upper
 from django.utils.translation import gettext_lazy as _
 
 from lintel.core.collations import NATURAL_COLLATION
+from lintel.core.lengths import MAX_NAME_LENGTH
 from lintel.sites.models import SiteScopedModel
 
 
 class Unit(SiteScopedModel):
     label = models.CharField(_("unit"), max_length=40, db_collation=NATURAL_COLLATION)
-    contact_name = models.CharField(_("main contact"), max_length=120, blank=True)
+    contact_name = models.CharField(_("main contact"), max_length=MAX_NAME_LENGTH, blank=True)
     instructions = models.TextField(_("instructions for the desk"), max_length=1000, blank=True)
     # A removed unit stays as an inactive row, because its visits and packages refer to it.
     active = models.BooleanField(_("active"), default=True)
@@ -28,7 +29,7 @@ class Unit(SiteScopedModel):
 
 class Resident(SiteScopedModel):
     unit = models.ForeignKey(Unit, models.CASCADE, related_name="residents", verbose_name=_("unit"))
-    name = models.CharField(_("name"), max_length=120)
+    name = models.CharField(_("name"), max_length=MAX_NAME_LENGTH)
     # Not unique: a household can share an address, and an owner can have several units.
     email = models.EmailField(_("email"), blank=True)
     phone = models.CharField(_("phone"), max_length=40, blank=True)

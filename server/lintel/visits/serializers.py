@@ -5,6 +5,12 @@ from rest_framework import serializers
 
 from lintel.accounts.serializers import QueuedWriteSerializer
 from lintel.core.fields import OccurredAtField, OptionalTextField, TimestampField
+from lintel.core.lengths import (
+    MAX_DOCUMENT_LENGTH,
+    MAX_NAME_LENGTH,
+    MAX_REASON_LENGTH,
+    MAX_TYPED_PLATE_LENGTH,
+)
 from lintel.core.search import MAX_SEARCH_LENGTH
 from lintel.core.serializers import ErrorBodySerializer
 from lintel.sites.fields import SiteRelatedField
@@ -53,14 +59,14 @@ class VisitSerializer(serializers.ModelSerializer[Visit]):
 
 
 class VisitFieldsSerializer(serializers.Serializer[Visit]):
-    visitor_name = serializers.CharField(max_length=120)
-    document = OptionalTextField(max_length=40)
+    visitor_name = serializers.CharField(max_length=MAX_NAME_LENGTH)
+    document = OptionalTextField(max_length=MAX_DOCUMENT_LENGTH)
     unit_id = SiteRelatedField(source="unit", queryset=Unit.objects.filter(active=True))
-    reason = OptionalTextField(max_length=200)
+    reason = OptionalTextField(max_length=MAX_REASON_LENGTH)
     start_at = TimestampField()
     end_at = TimestampField()
     needs_parking = serializers.BooleanField(required=False)
-    plate = OptionalTextField(max_length=20)
+    plate = OptionalTextField(max_length=MAX_TYPED_PLATE_LENGTH)
     accepted_parking_issue = serializers.ChoiceField(PARKING_CONFLICTS, required=False)
     deny_list_override_note = OptionalTextField(max_length=MAX_OVERRIDE_NOTE_LENGTH)
 

@@ -3,6 +3,12 @@ from django.db import models
 from django.db.models import F, Q
 from django.utils.translation import gettext_lazy as _
 
+from lintel.core.lengths import (
+    MAX_DOCUMENT_LENGTH,
+    MAX_NAME_LENGTH,
+    MAX_REASON_LENGTH,
+    MAX_TYPED_PLATE_LENGTH,
+)
 from lintel.sites.models import SiteScopedModel
 from lintel.units.models import Unit
 from lintel.visits.plates import normalize_plate, validate_plate
@@ -23,13 +29,16 @@ class Weekday(models.IntegerChoices):
 class RecurringAuthorization(SiteScopedModel):
     """A pre-approved visitor. Dates are inclusive; dates and times are in the site's time zone."""
 
-    visitor_name = models.CharField(_("visitor"), max_length=120)
-    document = models.CharField(_("ID document"), max_length=40, blank=True)
+    visitor_name = models.CharField(_("visitor"), max_length=MAX_NAME_LENGTH)
+    document = models.CharField(_("ID document"), max_length=MAX_DOCUMENT_LENGTH, blank=True)
     plate = models.CharField(
-        _("licence plate"), max_length=20, blank=True, validators=[validate_plate]
+        _("licence plate"),
+        max_length=MAX_TYPED_PLATE_LENGTH,
+        blank=True,
+        validators=[validate_plate],
     )
     unit = models.ForeignKey(Unit, models.CASCADE, related_name="+", verbose_name=_("unit"))
-    reason = models.CharField(_("reason"), max_length=200, blank=True)
+    reason = models.CharField(_("reason"), max_length=MAX_REASON_LENGTH, blank=True)
 
     weekdays = ArrayField(models.PositiveSmallIntegerField(choices=Weekday), verbose_name=_("days"))
     start_time = models.TimeField(

@@ -5,6 +5,12 @@ from django.core.exceptions import ValidationError
 from django.db import models
 from django.utils.translation import gettext_lazy as _
 
+from lintel.core.lengths import (
+    MAX_DOCUMENT_LENGTH,
+    MAX_NAME_LENGTH,
+    MAX_REASON_LENGTH,
+    MAX_TYPED_PLATE_LENGTH,
+)
 from lintel.core.search import split_search_words
 from lintel.sites.models import SiteScopedModel
 from lintel.units.models import Unit
@@ -16,13 +22,16 @@ from lintel.visits.plates import validate_plate
 class DenyListEntry(SiteScopedModel):
     visitor_name = models.CharField(
         _("name"),
-        max_length=120,
+        max_length=MAX_NAME_LENGTH,
         blank=True,
         help_text=_("Matches every visitor whose name has all of these words, in any order."),
     )
-    document = models.CharField(_("ID document"), max_length=40, blank=True)
+    document = models.CharField(_("ID document"), max_length=MAX_DOCUMENT_LENGTH, blank=True)
     plate = models.CharField(
-        _("licence plate"), max_length=20, blank=True, validators=[validate_plate]
+        _("licence plate"),
+        max_length=MAX_TYPED_PLATE_LENGTH,
+        blank=True,
+        validators=[validate_plate],
     )
     unit = models.ForeignKey(
         Unit,
@@ -34,7 +43,7 @@ class DenyListEntry(SiteScopedModel):
         help_text=_("Leave empty for the whole building."),
     )
     reason = models.CharField(
-        _("reason"), max_length=200, help_text=_("The desk sees this in the warning.")
+        _("reason"), max_length=MAX_REASON_LENGTH, help_text=_("The desk sees this in the warning.")
     )
     created_at = models.DateTimeField(_("added"), auto_now_add=True)
 

@@ -7,6 +7,12 @@ from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 
 from lintel.accounts.models import StaffUser
+from lintel.core.lengths import (
+    MAX_DOCUMENT_LENGTH,
+    MAX_NAME_LENGTH,
+    MAX_REASON_LENGTH,
+    MAX_TYPED_PLATE_LENGTH,
+)
 from lintel.sites.models import SiteScopedModel
 from lintel.units.models import Unit
 from lintel.visits.models.parking import ParkingSpace
@@ -35,12 +41,12 @@ class Visit(SiteScopedModel):
         CANCELLED = "cancelled", _("Cancelled")
 
     kind = models.CharField(_("kind"), max_length=12, choices=Kind)
-    visitor_name = models.CharField(_("visitor"), max_length=120)
-    document = models.CharField(_("ID document"), max_length=40, blank=True)
+    visitor_name = models.CharField(_("visitor"), max_length=MAX_NAME_LENGTH)
+    document = models.CharField(_("ID document"), max_length=MAX_DOCUMENT_LENGTH, blank=True)
     unit = models.ForeignKey(
         Unit, models.PROTECT, related_name="visits", db_index=False, verbose_name=_("unit")
     )
-    reason = models.CharField(_("reason"), max_length=200, blank=True)
+    reason = models.CharField(_("reason"), max_length=MAX_REASON_LENGTH, blank=True)
     # Empty for a walk-in.
     pass_code = models.CharField(_("pass code"), max_length=PASS_CODE_LENGTH, blank=True)
 
@@ -52,7 +58,7 @@ class Visit(SiteScopedModel):
     is_overstay_alerted = models.BooleanField(default=False, editable=False)
 
     needs_parking = models.BooleanField(_("needs parking"), default=False)
-    plate = models.CharField(_("plate as typed"), max_length=20, blank=True)
+    plate = models.CharField(_("plate as typed"), max_length=MAX_TYPED_PLATE_LENGTH, blank=True)
     plate_norm = models.CharField(_("licence plate"), max_length=10, blank=True)
     parking_space = models.ForeignKey(
         ParkingSpace, models.PROTECT, null=True, related_name="+", verbose_name=_("parking space")
