@@ -22,13 +22,14 @@ from lintel.sites.admin_base.roles import get_console_site, is_site_administrato
 from lintel.sites.admin_base.scoping import get_row_url
 from lintel.sites.models import Site
 
+CHART_LABEL_COLOR = "#858096"
 CHART_OPTIONS = {
     "animation": False,
     "maintainAspectRatio": False,
     "plugins": {"legend": {"display": False}},
     "scales": {
-        "x": {"grid": {"display": False}, "ticks": {"color": "#858096"}},
-        "y": {"ticks": {"color": "#858096", "precision": 0, "maxTicksLimit": 6}},
+        "x": {"grid": {"display": False}, "ticks": {"color": CHART_LABEL_COLOR}},
+        "y": {"ticks": {"color": CHART_LABEL_COLOR, "precision": 0, "maxTicksLimit": 6}},
     },
 }
 

@@ -3,48 +3,17 @@
 import io
 from collections.abc import AsyncIterator, Callable, Iterable, Iterator, Sequence
 from csv import QUOTE_ALL
-from datetime import date, datetime, time, timedelta
 from typing import Any, NamedTuple
 from zoneinfo import ZoneInfo
 
 from asgiref.sync import sync_to_async
 from defusedcsv import csv
-from django import forms
 from django.contrib.admin.utils import get_fields_from_path
-from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 from django.utils.text import capfirst
 from django.utils.translation import gettext_lazy as _
 
-from lintel.core.fields import MAX_YEAR, MIN_YEAR
-from lintel.sites.admin_base.widgets import NativeDateInput
-
 BATCH_SIZE = 2000
-
-
-class DayField(forms.DateField):
-    default_validators = [
-        MinValueValidator(date(MIN_YEAR, 1, 1)),
-        MaxValueValidator(date(MAX_YEAR, 12, 31)),
-    ]
-    widget = NativeDateInput
-
-
-class ExportForm(forms.Form):
-    first_day = DayField(label=_("First day"))
-    last_day = DayField(label=_("Last day"))
-
-    def clean(self) -> None:
-        if not self.errors and self.cleaned_data["last_day"] < self.cleaned_data["first_day"]:
-            self.add_error("last_day", _("The last day cannot be before the first day."))
-
-    def get_interval(self, zone: ZoneInfo) -> tuple[datetime, datetime]:
-        """Return the half-open interval that covers both days in `zone`."""
-        start_day = self.cleaned_data["first_day"]
-        end_day = self.cleaned_data["last_day"] + timedelta(days=1)
-        return datetime.combine(start_day, time.min, zone), datetime.combine(
-            end_day, time.min, zone
-        )
 
 
 class Column(NamedTuple):

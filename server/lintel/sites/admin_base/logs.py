@@ -20,7 +20,8 @@ from lintel.core.search import (
     has_trigram,
     split_search_words,
 )
-from lintel.sites.admin_base.export import ExportForm, build_column, stream_csv
+from lintel.sites.admin_base.export import build_column, stream_csv
+from lintel.sites.admin_base.export_form import ExportForm
 from lintel.sites.admin_base.roles import get_console_site
 from lintel.sites.admin_base.scoping import SiteScopedAdmin
 

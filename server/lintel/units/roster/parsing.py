@@ -74,14 +74,10 @@ def build_resident_key(label: str, name: str) -> ResidentKey:
 
 
 def check_duplicate(entry: RosterEntry, first_entry: RosterEntry, header: Header) -> None:
+    first_row_number = first_entry.row_number
     for field in ("email", "phone"):
         if getattr(entry, field) != getattr(first_entry, field):
             message = _("Row %(row)s has the same unit and name with other details. Keep one.")
             column_name = header.read_cell(field, []).column_name
-            raise RosterCellsError(
-                [
-                    CellError(
-                        entry.row_number, column_name, message % {"row": first_entry.row_number}
-                    )
-                ]
-            )
+            error = CellError(entry.row_number, column_name, message % {"row": first_row_number})
+            raise RosterCellsError([error])
