@@ -13,7 +13,7 @@ from lintel.accounts.staff import create_staff_user, update_staff_user
 from lintel.sites.admin_base.roles import get_console_site, is_operator
 from lintel.sites.admin_base.scoping import ConsoleAdmin
 
-# Rights follow from `role` and `is_superuser`; there are no groups.
+# Permissions derive from `role` and `is_superuser`; there are no groups.
 admin.site.unregister(Group)
 
 

@@ -1,4 +1,4 @@
-"""The figures on the console's home page."""
+"""The counts on the console's home page."""
 
 from datetime import date, timedelta
 from typing import NamedTuple

@@ -26,7 +26,7 @@ def create_site(site: Site, *, administrator_email: str, administrator_name: str
 
 
 def finish_setup(site: Site) -> None:
-    """Set `configured`, which admits the site's staff to the app."""
+    """Set `configured`, which HasConfiguredSite requires for API access."""
     if not Unit.objects.filter(site=site, active=True).exists():
         raise SetupIncompleteError(f"Site {site.id} has no active unit.")
     site.configured = True

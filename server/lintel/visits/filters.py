@@ -4,7 +4,7 @@ from django_filters import rest_framework as filters
 from lintel.core.search import MAX_SEARCH_LENGTH
 from lintel.visits.models import RecurringAuthorization, Visit
 from lintel.visits.queries import (
-    exclude_cancelled,
+    exclude_cancelled_visits,
     filter_by_pass_code,
     filter_unexpired_authorizations,
     search_visits,
@@ -31,7 +31,7 @@ class VisitFilter(filters.FilterSet):
         if parameters["passCode"]:
             visits = filter_by_pass_code(queryset, parameters["passCode"])
         elif parameters["unitId"]:
-            visits = exclude_cancelled(queryset).filter(unit_id=parameters["unitId"])
+            visits = exclude_cancelled_visits(queryset).filter(unit_id=parameters["unitId"])
         else:
             visits = search_visits(queryset, self.request.user.site, parameters["search"])
         return visits.filter(state=parameters["state"]) if parameters["state"] else visits

@@ -22,7 +22,7 @@ def select_visits() -> QuerySet[Visit]:
     return Visit.objects.select_related("unit", "parking_space", "created_by")
 
 
-def exclude_cancelled(visits: QuerySet[Visit]) -> QuerySet[Visit]:
+def exclude_cancelled_visits(visits: QuerySet[Visit]) -> QuerySet[Visit]:
     return visits.exclude(state=Visit.State.CANCELLED)
 
 
@@ -39,7 +39,7 @@ def filter_current_visits(visits: QuerySet[Visit], site: Site) -> QuerySet[Visit
 def search_visits(visits: QuerySet[Visit], site: Site, search: str) -> QuerySet[Visit]:
     """Search all history from TRIGRAM_LENGTH characters, and current visits below that."""
     words = split_search_words(search)
-    listed_visits = exclude_cancelled(visits)
+    listed_visits = exclude_cancelled_visits(visits)
     if has_trigram(words):
         return listed_visits.filter(build_indexed_filter(words))
     return filter_current_visits(listed_visits, site).filter(build_substring_filter(words))

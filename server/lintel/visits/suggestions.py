@@ -6,10 +6,10 @@ from lintel.core.search import build_indexed_filter, has_trigram, split_search_w
 from lintel.sites.models import Site
 from lintel.visits.identity import build_identifier_key, split_name_parts
 from lintel.visits.models import Visit
-from lintel.visits.queries import exclude_cancelled, select_visits
+from lintel.visits.queries import exclude_cancelled_visits, select_visits
 
 MAX_SUGGESTION_COUNT = 8
-# Bounds the work for a common name. More letters reach visitors beyond these visits.
+# Bounds the work for a common name. A longer `search` finds older visits.
 MAX_CANDIDATE_COUNT = 100
 
 
@@ -20,7 +20,7 @@ def suggest_visitors(site: Site, search: str) -> list[Visit]:
         return []
 
     candidates = (
-        exclude_cancelled(Visit.objects.filter(build_indexed_filter(words), site=site))
+        exclude_cancelled_visits(Visit.objects.filter(build_indexed_filter(words), site=site))
         .order_by("-current_until", "-id")
         .values_list("id", "visitor_name", "document")
     )
@@ -34,5 +34,5 @@ def suggest_visitors(site: Site, search: str) -> list[Visit]:
 
 
 def build_visitor_key(visitor_name: str, document: str) -> tuple[str, ...]:
-    """Return a key that is equal for the visits of one person. The document separates namesakes."""
+    """Return a key that identifies one visitor. `document` distinguishes equal names."""
     return (build_identifier_key(document), *sorted(split_name_parts(visitor_name)))

@@ -104,7 +104,7 @@ class VisitViewSet(SiteScopedViewSet[Visit]):
     )
     @action(detail=True, methods=["post"], url_path="entry")
     def mark_entry(self, request: Request, pk: UUID) -> Response:
-        return self.move_idempotently(pk, self.record_entry)
+        return self.record_movement_idempotently(pk, self.record_entry)
 
     def record_entry(self, visit_id: UUID) -> Visit:
         values = self.validate_request(EntrySerializer)
@@ -117,16 +117,16 @@ class VisitViewSet(SiteScopedViewSet[Visit]):
     )
     @action(detail=True, methods=["post"], url_path="exit")
     def mark_exit(self, request: Request, pk: UUID) -> Response:
-        return self.move_idempotently(pk, self.record_exit)
+        return self.record_movement_idempotently(pk, self.record_exit)
 
     def record_exit(self, visit_id: UUID) -> Visit:
         values = self.validate_request(MovementSerializer)
         return movements.mark_exit(visit_id, Movement(sent_by=self.user, **values))
 
-    def move_idempotently(
+    def record_movement_idempotently(
         self, visit_id: UUID, record_movement: Callable[[UUID], Visit]
     ) -> Response:
-        """Respond with the moved visit, or with the stored one if the body repeats an `eventId`."""
+        """Respond with the updated visit, or with the stored one if `eventId` is repeated."""
         try:
             return self.build_response(record_movement(visit_id))
         except REJECTED_WRITE_ERRORS:

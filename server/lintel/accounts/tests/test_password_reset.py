@@ -70,9 +70,9 @@ def test_reset_page_mails_link(client, staff_user):
 def test_reset_page_shares_rate_limit_with_api(client, anonymous_client):
     request_resets(anonymous_client, ["nobody@example.com"] * 3)
 
-    assert (
-        client.post("/account/password-reset", {"email": "nobody@example.com"}).status_code == 429
-    )
+    response = client.post("/account/password-reset", {"email": "nobody@example.com"})
+
+    assert response.status_code == 429
 
 
 def test_link_sets_password(client, link_path, staff_user):

@@ -73,7 +73,7 @@ def test_row_route_denies_row_of_other_site(model, route_name, method, console_c
 
     response = console_client.generic(method, url)
 
-    # Django answers a missing row with a redirect to the home page.
+    # Django responds to a missing row with a redirect to the home page.
     assert response.status_code in (403, 404) or response.url == "/console/"
 
 

@@ -99,9 +99,9 @@ def test_door_cannot_be_deleted(door, console_client):
 
 
 def test_issued_token_identifies_door(door, console_client):
-    assert (
-        find_device_by_token(AccessPoint.objects.all(), issue_token(console_client, door)) == door
-    )
+    token = issue_token(console_client, door)
+
+    assert find_device_by_token(AccessPoint.objects.all(), token) == door
 
 
 def test_token_is_displayed_once(door, console_client):

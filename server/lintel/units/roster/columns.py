@@ -112,7 +112,7 @@ def build_header(row_number: int, cells: list[str]) -> Header:
     return Header(row_number, cells, indexes_by_field)
 
 
-def check_unambiguous(header: Header) -> None:
+def check_duplicate_columns(header: Header) -> None:
     for field, indexes in header.indexes_by_field.items():
         if len(indexes) > 1 and field not in REPEATABLE_FIELDS:
             names = {"first": header.cells[indexes[0]], "second": header.cells[indexes[1]]}

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from django.utils.translation import gettext as _
 
 from lintel.core.search import split_search_words
-from lintel.units.roster.columns import Header, check_unambiguous, find_header
+from lintel.units.roster.columns import Header, check_duplicate_columns, find_header
 from lintel.units.roster.errors import CellError, RosterCellsError, RosterFileError
 from lintel.units.roster.rows import RosterEntry, parse_row
 from lintel.units.roster.tables import Table, read_tables
@@ -26,7 +26,7 @@ class Roster:
 def parse_roster(content: bytes) -> Roster:
     """Return the roster in `content`. Raises RosterFileError or RosterCellsError."""
     table, header = select_table(read_tables(content))
-    check_unambiguous(header)
+    check_duplicate_columns(header)
     entries = parse_entries(table, header)
     if not entries:
         raise RosterFileError(_("There are no rows below the column names."))

@@ -14,7 +14,7 @@ FORM_FIELDS = {
     **forms.fields_for_model(Unit, ["label"]),
     **forms.fields_for_model(Resident, ["name", "email", "phone"]),
 }
-# What a spreadsheet makes of a unit such as 1-2, and of a long phone number.
+# A spreadsheet converts a label such as 1-2 to a date, and a long phone number to a float.
 DATE_PATTERN = re.compile(r"\d{4}-\d\d-\d\d \d\d:|\d\d?/\d\d?/\d{4}$")
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
 # Mac Roman or cp850 text that was decoded as cp1252 has symbols in place of accented letters.
@@ -91,11 +91,11 @@ def clean_value(field: str, value: str, encoding: str) -> str:
         raise forms.ValidationError(_("This is a date. Format the column as text and retype it."))
     if SCIENTIFIC_NOTATION_PATTERN.fullmatch(value):
         raise forms.ValidationError(_("Digits were lost. Format the column as text and retype it."))
-    if field == "name" and has_damaged_letters(value, encoding):
+    if field == "name" and has_decoding_errors(value, encoding):
         raise forms.ValidationError(_("Letters are damaged. Save the file as CSV UTF-8 or XLSX."))
     return str(FORM_FIELDS[field].clean(value))
 
 
-def has_damaged_letters(name: str, encoding: str) -> bool:
+def has_decoding_errors(name: str, encoding: str) -> bool:
     is_misdecoded = encoding == "cp1252" and NON_ASCII_SYMBOL_PATTERN.search(name)
     return bool(is_misdecoded or NON_TEXT_PATTERN.search(name))

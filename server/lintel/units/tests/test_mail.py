@@ -16,12 +16,12 @@ def create_resident(site, unit):
 
 @pytest.fixture
 def send_entry_mail(site, unit, mailoutbox):
-    def send():
+    def notify_and_send_mail():
         notify_visitor_entry(site, unit, visitor_name="Mateo Díaz", at=ENTERED_AT)
         send_pending_mail()
         return mailoutbox
 
-    return send
+    return notify_and_send_mail
 
 
 def test_mail_uses_site_time_zone(create_resident, send_entry_mail):

@@ -16,7 +16,7 @@ def parking_space(site):
 
 @pytest.fixture
 def post_visit(staff_client, unit):
-    def post(**fields):
+    def post_with_defaults(**fields):
         defaults = {
             "visitorName": "Mateo Díaz",
             "unitId": unit.id,
@@ -25,7 +25,7 @@ def post_visit(staff_client, unit):
         }
         return staff_client.post("/visits", defaults | fields)
 
-    return post
+    return post_with_defaults
 
 
 @pytest.fixture

@@ -14,7 +14,7 @@ from lintel.visits.plates import is_valid_plate, normalize_plate
         ("GO\u0308.AB.1", "GÖAB1"),
     ],
 )
-def test_normalize_plate(plate, expected):
+def test_plate_norm_is_uppercase_without_separators(plate, expected):
     assert normalize_plate(plate) == expected
 
 
