@@ -1,1 +1,6 @@
-pytest_plugins = ["tests.support.accounts", "tests.support.environment", "tests.support.servers"]
+pytest_plugins = [
+    "tests.support.accounts",
+    "tests.support.environment",
+    "tests.support.intercoms",
+    "tests.support.servers",
+]

@@ -35,6 +35,9 @@ SESSION_COOKIE_SECURE = False
 SECURE_SSL_REDIRECT = False
 CAMERA_DIRECT_SCHEMES = ["https", "http"]
 
+# Keeps request paths and exception messages, which production omits.
+LOGGING["formatters"]["default"]["class"] = "logging.Formatter"
+
 STATIC_ROOT = None
 WHITENOISE_USE_FINDERS = True
 

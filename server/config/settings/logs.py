@@ -1,4 +1,6 @@
-LOGGING = {
+from typing import Any
+
+LOGGING: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
     "filters": {"request_id": {"()": "lintel.core.request_ids.RequestIdFilter"}},

@@ -10,6 +10,7 @@ database.setdefault("OPTIONS", {})["pool"] = {
 }
 DATABASES = {"default": database}
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+PARKING_LOCK_TIMEOUT_MS = 5000
 
 REDIS_URL: str = env.str("REDIS_URL")
 # Namespaces keys and pub/sub channels, so that several installations can share one Redis.

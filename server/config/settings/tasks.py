@@ -50,6 +50,9 @@ CELERY_BEAT_SCHEDULE = {
     "send-package-reminders": build_interval_entry(
         "lintel.packages.tasks.send_package_reminders", timedelta(hours=1)
     ),
+    "record-worker-heartbeat": build_interval_entry(
+        "lintel.core.tasks.record_worker_heartbeat", timedelta(seconds=5)
+    ),
     "apply-retention": {
         "task": "lintel.console.tasks.apply_retention",
         "schedule": crontab(hour=3, minute=30),

@@ -3,6 +3,7 @@ from unittest.mock import patch
 
 import pytest
 from django.core.cache import cache
+from django.utils import translation
 
 from lintel.realtime.publishing import publisher
 
@@ -11,6 +12,20 @@ from lintel.realtime.publishing import publisher
 def isolate_storage(settings, tmp_path):
     settings.MEDIA_ROOT = str(tmp_path / "media")
     cache.clear()
+
+
+@pytest.fixture(autouse=True)
+def reset_language():
+    """LocaleMiddleware leaves the request's language active in the test's thread."""
+    yield
+    translation.deactivate()
+
+
+@pytest.fixture
+def clock(time_machine):
+    """Freeze time at 12:00 in the time zone of SiteFactory, America/Santiago."""
+    time_machine.move_to("2027-03-01T15:00:00Z", tick=False)
+    return time_machine
 
 
 @pytest.fixture

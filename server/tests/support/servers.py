@@ -8,6 +8,7 @@ import pytest
 import socketio
 
 from dev.processes import run_daphne, wait_until
+from lintel.access.tests.fake_controller import run_fake_controller
 from tests.support.accounts import issue_access_token
 
 
@@ -38,6 +39,13 @@ def start_server(exit_stack):
 @pytest.fixture
 def server(start_server):
     return start_server()
+
+
+@pytest.fixture
+def controller(settings):
+    settings.CONTROLLER_TIMEOUT_SECONDS = 60
+    with run_fake_controller() as controller:
+        yield controller
 
 
 @pytest.fixture
