@@ -1,10 +1,11 @@
+import {NavigationContainer} from '@react-navigation/native';
 import {measureRenders} from 'reassure';
 
-import {App} from '../../../App';
 import {buildAccessEvent, buildAccessPoint} from '../../../test/factories/access';
-import {openScreen} from '../../../test/renderApp';
 import {advanceTime, flushUpdates, startStore, type TestApp} from '../../../test/startStore';
 import * as tintedRowModule from '../../components/common/TintedRow';
+import {AppProviders} from '../../providers/AppProviders';
+import {AccessScreen} from './AccessScreen';
 
 const renderRowSpy = jest.spyOn(tintedRowModule, 'TintedRow');
 
@@ -14,11 +15,17 @@ async function measureHistoryUpdate(update: (app: TestApp) => Promise<unknown>) 
   const app = await startStore({
     rows: {'access-points': [buildAccessPoint()], 'access-events': events},
   });
-  await measureRenders(<App services={app.services} store={app.store} />, {
+  const element = (
+    <AppProviders services={app.services} store={app.store}>
+      <NavigationContainer>
+        <AccessScreen />
+      </NavigationContainer>
+    </AppProviders>
+  );
+  await measureRenders(element, {
     runs: 3,
     async scenario() {
       await flushUpdates();
-      await openScreen('Home', {screen: 'Access'});
       // FlashList mounts its off-screen rows in later frames.
       await advanceTime(1_000);
       renderRowSpy.mockClear();
