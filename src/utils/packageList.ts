@@ -1,3 +1,5 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
+
 import type {Package, Unit} from '../api/generated';
 import {createSearchFilter} from './search';
 import {normalizeTrackingNumber} from './trackingNumber';
@@ -6,12 +8,13 @@ export function getStateChangeTime(parcel: Package): string {
   return parcel.deliveredAt ?? parcel.receivedAt;
 }
 
+const getStateChangeMs = weakMapMemoize((parcel: Package) =>
+  Date.parse(getStateChangeTime(parcel)),
+);
+
 /** Returns `packages` in the server's order: latest arrival or hand-over first. */
 export function sortPackages(packages: Package[]): Package[] {
-  return packages
-    .map(parcel => ({parcel, changedAtMs: Date.parse(getStateChangeTime(parcel))}))
-    .sort((first, second) => second.changedAtMs - first.changedAtMs)
-    .map(({parcel}) => parcel);
+  return [...packages].sort((first, second) => getStateChangeMs(second) - getStateChangeMs(first));
 }
 
 export function findUnitByLabel(unitsById: Record<string, Unit>, search: string): Unit | undefined {

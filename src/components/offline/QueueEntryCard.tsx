@@ -54,15 +54,24 @@ export function QueueEntryCard({entry, onDiscard}: QueueEntryCardProps): ReactEl
         />
       )}
       {isEntryChangeable(entry) && (
-        <View className="-mx-3.5 -mb-3.5 flex-row flex-wrap justify-end border-t border-card-border">
+        <View className="-mx-3.5 -mb-3.5 flex-row flex-wrap border-t border-card-border">
           <Button
+            className="grow"
             variant="dangerLink"
             label={t('common.discard')}
             onPress={() => onDiscard(entry)}
           />
-          {rejection && <Button variant="link" label={t('common.retry')} onPress={retryWrite} />}
+          {rejection && (
+            <Button
+              className="grow"
+              variant="link"
+              label={t('common.retry')}
+              onPress={retryWrite}
+            />
+          )}
           {KINDS_WITH_FORM.includes(write.kind) && (
             <Button
+              className="grow"
               variant="link"
               label={t('offline.edit')}
               onPress={() => navigation.navigate('EditPendingWrite', {sequence})}

@@ -7,6 +7,7 @@ import type {Package} from '../../api/generated';
 import {useSiteToday} from '../../hooks/useClock';
 import {useAppSelector} from '../../store/hooks';
 import {selectHasQueuedWrite} from '../../store/queue/selectors';
+import {getStateChangeTime} from '../../utils/packageList';
 import {formatInstant} from '../../utils/siteTime';
 import {joinDetails} from '../../utils/text';
 import {AppText} from '../common/AppText';
@@ -47,7 +48,7 @@ export const PackageCard = memo(({parcel}: {parcel: Package}): ReactElement => {
         <AppText variant="detail">
           {joinDetails(
             isDelivered ? parcel.receivedBy : parcel.storageLocation,
-            formatInstant(parcel.deliveredAt ?? parcel.receivedAt, today),
+            formatInstant(getStateChangeTime(parcel), today),
           )}
         </AppText>
       </View>

@@ -4,6 +4,7 @@ import {Image, type ImageProps} from 'react-native';
 import {useServices} from '../../providers/ServicesProvider';
 import {useAppSelector} from '../../store/hooks';
 import {selectQueuedPhotoNames} from '../../store/queue/selectors';
+import {selectIsOffline} from '../../store/slices/connectionSlice';
 import {ServerImage} from '../common/ServerImage';
 
 interface PhotoProps extends Omit<ImageProps, 'source'> {
@@ -20,10 +21,15 @@ interface PackagePhotoProps extends PhotoProps {
 /** Shows the package's queued photo, or else the server's. */
 export function PackagePhoto({packageId, path, ...photoProps}: PackagePhotoProps): ReactElement {
   const fileName = useAppSelector(state => selectQueuedPhotoNames(state)[packageId]);
+  const isOffline = useAppSelector(selectIsOffline);
   if (fileName) {
     return <QueuedPhoto key={fileName} fileName={fileName} {...photoProps} />;
   }
-  return path ? <ServerImage path={path} {...photoProps} /> : photoProps.fallback;
+  if (path === null) {
+    return photoProps.fallback;
+  }
+  // The key remounts the image on reconnection, which repeats a failed request.
+  return <ServerImage key={String(isOffline)} path={path} {...photoProps} />;
 }
 
 export function QueuedPhoto({

@@ -2,7 +2,7 @@ export const packages = {
   new: 'Nuevo paquete',
   edit: 'Editar paquete',
   title: 'Paquete',
-  search: 'Unidad o residente',
+  search: 'Unidad o nombre',
   scanToFind: 'Buscar por código',
   scanHint: 'Apunta al código de seguimiento de la etiqueta.',
   states: {received: 'Recibido', delivered: 'Entregado'},

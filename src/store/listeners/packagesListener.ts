@@ -35,5 +35,8 @@ async function persistRecentCarriers({
     effect: ({payload}) => storage.setItem(key, JSON.stringify(payload)),
   });
   const subscription = dispatch(getRecentCarriers.initiate(undefined, {forceRefetch: true}));
-  signal.addEventListener('abort', () => subscription.unsubscribe());
+  signal.addEventListener('abort', () => {
+    subscription.unsubscribe();
+    storage.removeItem(key);
+  });
 }

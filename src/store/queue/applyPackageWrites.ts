@@ -1,3 +1,5 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
+
 import type {Package} from '../../api/generated';
 import type {CreatePackageWrite, QueueEntry} from './types';
 
@@ -19,8 +21,9 @@ export function applyPackageWrites(
   return packagesById;
 }
 
-export function buildUnsentPackage({subjectId, subjectName, body}: CreatePackageWrite): Package {
-  return {
+/** Memoized, so the package's card does not re-render when another entry changes. */
+export const buildUnsentPackage = weakMapMemoize(
+  ({subjectId, subjectName, body}: CreatePackageWrite): Package => ({
     id: subjectId,
     siteId: '',
     unitId: body.unitId,
@@ -40,5 +43,5 @@ export function buildUnsentPackage({subjectId, subjectName, body}: CreatePackage
     deliveredBy: null,
     deliveredByName: null,
     updatedAt: body.receivedAt,
-  };
-}
+  }),
+);

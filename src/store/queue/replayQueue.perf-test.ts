@@ -2,10 +2,12 @@ import {measureAsyncFunction} from 'reassure';
 
 import {acceptWrites, createPackage, createVisit, listQueuedKinds} from '../../../test/queue';
 import {disconnectServer, startStore, type TestApp} from '../../../test/startStore';
+import {selectPendingPackages} from '../collections/packages';
+import {selectListedVisits} from '../collections/visits';
 import {reachabilityMeasured} from '../slices/connectionSlice';
 import {storage} from '../storage';
 
-async function startStoreWithQueue(writeCount: number) {
+async function startStoreWithQueue(writeCount: number, hasLists: boolean) {
   jest.clearAllTimers();
   await storage.clear();
   const app = await startStore();
@@ -15,11 +17,23 @@ async function startStoreWithQueue(writeCount: number) {
     await createVisit(app, `visit-${index}`);
     await createPackage(app, `package-${index}`);
   }
+  if (hasLists) {
+    // The mounted lists run these selectors after each notification.
+    app.store.subscribe(() => {
+      selectListedVisits(app.store.getState());
+      selectPendingPackages(app.store.getState());
+    });
+  }
   app.server.isReachable = true;
   return app;
 }
 
-it.each([500, 50])('replays %i queued writes', async writeCount => {
+it.each([
+  {writeCount: 500, hasLists: false},
+  {writeCount: 50, hasLists: false},
+  {writeCount: 500, hasLists: true},
+  {writeCount: 50, hasLists: true},
+])('replays $writeCount writes with hasLists $hasLists', async ({writeCount, hasLists}) => {
   let app: TestApp;
 
   const {meanDuration} = await measureAsyncFunction(
@@ -28,14 +42,15 @@ it.each([500, 50])('replays %i queued writes', async writeCount => {
       await jest.advanceTimersByTimeAsync(0);
     },
     {
+      runs: 5,
       async beforeEach() {
-        app = await startStoreWithQueue(writeCount);
+        app = await startStoreWithQueue(writeCount, hasLists);
       },
       afterEach: () => expect(listQueuedKinds(app)).toEqual([]),
     },
   );
 
   process.stdout.write(
-    `${writeCount} queued: ${(meanDuration / writeCount).toFixed(2)} ms per write\n`,
+    `${writeCount} queued, hasLists ${hasLists}: ${(meanDuration / writeCount).toFixed(2)} ms per write\n`,
   );
 });

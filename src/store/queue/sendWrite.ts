@@ -1,5 +1,6 @@
 import type {ApiError} from '../../api/errors';
 import type {ApiRequest} from '../../api/httpClient';
+import {MINUTE_MS} from '../../constants/timing';
 import {cachePackage} from '../collections/packages';
 import {currentVisits} from '../collections/visits';
 import {selectSiteKey} from '../slices/sessionSlice';
@@ -7,6 +8,8 @@ import type {AppThunk} from '../types';
 import type {UploadPhotoWrite, Write} from './types';
 
 type SendThunk = AppThunk<Promise<ApiError | undefined>>;
+
+const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** A proxy's maintenance page or a captive portal can answer 200 without storing the write. */
 const MISSING_ROW_ERROR: ApiError = {
@@ -48,10 +51,12 @@ function uploadPhoto({subjectId, body: {fileName}}: UploadPhotoWrite): SendThunk
       // The 4xx status makes the error permanent, so the photo does not block later ones.
       return {status: 410, code: 'photo_unreadable', detail: String(cause)};
     }
+    // React Native sends an ArrayBuffer as raw bytes. Android requires its Content-Type.
     const request: ApiRequest = {
       method: 'PUT',
       url: `/packages/${subjectId}/photo`,
       headers: {'Content-Type': 'image/jpeg'},
+      timeout: UPLOAD_TIMEOUT_MS,
       body,
     };
     return dispatch(sendRequest(request, cachePackage));

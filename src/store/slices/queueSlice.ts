@@ -1,4 +1,4 @@
-import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, original, prepareAutoBatched, type PayloadAction} from '@reduxjs/toolkit';
 
 import type {ApiError} from '../../api/errors';
 import type {QueueEntry} from '../queue/types';
@@ -46,17 +46,26 @@ export const queueSlice = createSlice({
     sequenceReserved(state) {
       state.lastSequence += 1;
     },
-    entrySaved(state, {payload: entry}: PayloadAction<QueueEntry>) {
-      const entries = getPlainEntries(state);
-      state.entries = [
-        ...entries.filter(({sequence}) => sequence < entry.sequence),
-        entry,
-        ...entries.filter(({sequence}) => sequence > entry.sequence),
-      ];
+    // A replay dispatches these three times per write. Batching recomputes the lists once.
+    entrySaved: {
+      prepare: prepareAutoBatched<QueueEntry>(),
+      reducer(state, {payload: entry}: PayloadAction<QueueEntry>) {
+        const entries = getPlainEntries(state);
+        state.entries = [
+          ...entries.filter(({sequence}) => sequence < entry.sequence),
+          entry,
+          ...entries.filter(({sequence}) => sequence > entry.sequence),
+        ];
+      },
     },
-    entriesDeleted(state, {payload: sequences}: PayloadAction<number[]>) {
-      state.entries = getPlainEntries(state).filter(({sequence}) => !sequences.includes(sequence));
-      sequences.forEach(sequence => delete state.retryErrors[sequence]);
+    entriesDeleted: {
+      prepare: prepareAutoBatched<number[]>(),
+      reducer(state, {payload: sequences}: PayloadAction<number[]>) {
+        state.entries = getPlainEntries(state).filter(
+          ({sequence}) => !sequences.includes(sequence),
+        );
+        sequences.forEach(sequence => delete state.retryErrors[sequence]);
+      },
     },
     attemptFailed(state, {payload}: PayloadAction<{sequence: number; error: ApiError}>) {
       state.retryErrors[payload.sequence] = payload.error;
