@@ -1,4 +1,10 @@
-import {createSlice, original, prepareAutoBatched, type PayloadAction} from '@reduxjs/toolkit';
+import {
+  createSlice,
+  freeze,
+  original,
+  prepareAutoBatched,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 
 import type {ApiError} from '../../api/errors';
 import type {QueueEntry} from '../queue/types';
@@ -24,9 +30,18 @@ const initialState: QueueState = {
   retryErrors: {},
 };
 
-/** Iterating over the draft would create a proxy for each entry. */
-function getPlainEntries(state: QueueState): QueueEntry[] {
-  return original(state.entries) ?? state.entries;
+/** Bypasses Immer, which would proxy each entry that is read and visit each one in the result. */
+function updateEntries(state: QueueState, update: (entries: QueueEntry[]) => QueueEntry[]): void {
+  state.entries = freeze(update(original(state.entries) ?? state.entries));
+}
+
+function upsertEntry(entries: QueueEntry[], entry: QueueEntry): QueueEntry[] {
+  if (entries.includes(entry)) {
+    return entries;
+  }
+  const earlierEntries = entries.filter(({sequence}) => sequence < entry.sequence);
+  const laterEntries = entries.filter(({sequence}) => sequence > entry.sequence);
+  return earlierEntries.concat(entry, laterEntries);
 }
 
 export const queueSlice = createSlice({
@@ -50,19 +65,14 @@ export const queueSlice = createSlice({
     entrySaved: {
       prepare: prepareAutoBatched<QueueEntry>(),
       reducer(state, {payload: entry}: PayloadAction<QueueEntry>) {
-        const entries = getPlainEntries(state);
-        state.entries = [
-          ...entries.filter(({sequence}) => sequence < entry.sequence),
-          entry,
-          ...entries.filter(({sequence}) => sequence > entry.sequence),
-        ];
+        updateEntries(state, entries => upsertEntry(entries, entry));
       },
     },
     entriesDeleted: {
       prepare: prepareAutoBatched<number[]>(),
       reducer(state, {payload: sequences}: PayloadAction<number[]>) {
-        state.entries = getPlainEntries(state).filter(
-          ({sequence}) => !sequences.includes(sequence),
+        updateEntries(state, entries =>
+          entries.filter(({sequence}) => !sequences.includes(sequence)),
         );
         sequences.forEach(sequence => delete state.retryErrors[sequence]);
       },
