@@ -1,39 +1,36 @@
 import {measureAsyncFunction} from 'reassure';
 
-import {acceptWrites, createPackage, createVisit, listQueuedKinds} from '../../../test/queue';
+import {buildVisit} from '../../../test/factories';
+import {acceptWrites, listQueuedKinds, markEntry} from '../../../test/queue';
 import {disconnectServer, startStore, type TestApp} from '../../../test/startStore';
 import {selectPendingPackages} from '../collections/packages';
 import {selectListedVisits} from '../collections/visits';
 import {reachabilityMeasured} from '../slices/connectionSlice';
 import {storage} from '../storage';
 
-async function startStoreWithQueue(writeCount: number, hasLists: boolean) {
+/** A list update costs time in proportion to its rows, so only the queue's length varies. */
+const VISIT_COUNT = 500;
+
+async function startStoreWithQueue(writeCount: number) {
   jest.clearAllTimers();
   await storage.clear();
-  const app = await startStore();
+  const visits = Array.from({length: VISIT_COUNT}, () => buildVisit());
+  const app = await startStore({rows: {visits}});
   acceptWrites(app.server);
   await disconnectServer(app);
-  for (let index = 0; index < writeCount; index += 2) {
-    await createVisit(app, `visit-${index}`);
-    await createPackage(app, `package-${index}`);
+  for (const {id} of visits.slice(0, writeCount)) {
+    await markEntry(app, id);
   }
-  if (hasLists) {
-    // The mounted lists run these selectors after each notification.
-    app.store.subscribe(() => {
-      selectListedVisits(app.store.getState());
-      selectPendingPackages(app.store.getState());
-    });
-  }
+  // The mounted lists run these selectors after each notification.
+  app.store.subscribe(() => {
+    selectListedVisits(app.store.getState());
+    selectPendingPackages(app.store.getState());
+  });
   app.server.isReachable = true;
   return app;
 }
 
-it.each([
-  {writeCount: 500, hasLists: false},
-  {writeCount: 50, hasLists: false},
-  {writeCount: 500, hasLists: true},
-  {writeCount: 50, hasLists: true},
-])('replays $writeCount writes with hasLists $hasLists', async ({writeCount, hasLists}) => {
+it.each([500, 50])('replays %i queued writes', async writeCount => {
   let app: TestApp;
 
   const {meanDuration} = await measureAsyncFunction(
@@ -44,13 +41,12 @@ it.each([
     {
       runs: 5,
       async beforeEach() {
-        app = await startStoreWithQueue(writeCount, hasLists);
+        app = await startStoreWithQueue(writeCount);
       },
       afterEach: () => expect(listQueuedKinds(app)).toEqual([]),
     },
   );
 
-  process.stdout.write(
-    `${writeCount} queued, hasLists ${hasLists}: ${(meanDuration / writeCount).toFixed(2)} ms per write\n`,
-  );
+  const msPerWrite = (meanDuration / writeCount).toFixed(2);
+  process.stdout.write(`${writeCount} queued: ${msPerWrite} ms per write\n`);
 });
