@@ -5,7 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {ThemeScope} from '../../providers/ThemeProvider';
 import {useAppSelector} from '../../store/hooks';
-import {selectIsCallVisible} from '../../store/slices/callSlice';
+import {selectCanShowModal} from '../../store/selectCanShowModal';
 import {AppText} from '../common/AppText';
 import {IconButton} from '../common/IconButton';
 
@@ -17,9 +17,9 @@ interface PhotoModalProps extends PropsWithChildren {
 export function PhotoModal({title, onClose, children}: PhotoModalProps): ReactElement {
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
-  const isCallVisible = useAppSelector(selectIsCallVisible);
+  const canShowModal = useAppSelector(selectCanShowModal);
   return (
-    <Modal visible={!isCallVisible} statusBarTranslucent onRequestClose={onClose}>
+    <Modal visible={canShowModal} statusBarTranslucent onRequestClose={onClose}>
       <ThemeScope scheme="dark" className="flex-1 bg-page">
         <View className="flex-1" style={{paddingTop: top, paddingBottom: bottom}}>
           <View className="flex-row items-center py-1 pl-4 pr-1">
