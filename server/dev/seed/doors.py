@@ -4,7 +4,7 @@ from io import BytesIO
 import time_machine
 from django.utils import timezone
 
-from dev.simulators.cameras.scenes import render_frame
+from dev.simulators.cameras.scenes.rendering import render_frame
 from dev.simulators.controllers.state import OFFLINE_DOOR_NAME, create_simulated_access_point
 from lintel.access.models import AccessEvent, AccessPoint, ControllerEvent
 from lintel.access.services import record_access_event

@@ -1,6 +1,7 @@
 from aiohttp import web
 
-from dev.simulators import cameras, controllers, inbox, intercoms, site_fixtures
+from dev.simulators import controllers, inbox, intercoms, site_fixtures
+from dev.simulators.cameras import app as cameras
 
 
 def create_app() -> web.Application:

@@ -44,7 +44,7 @@ def check_connections(cameras: Sequence[Camera]) -> None:
 
 def capture_thumbnail(camera: Camera) -> CapturedFrame | CameraFailure:
     # Imported here so that web processes, which rarely decode video, do not load FFmpeg.
-    from lintel.cameras.capture import capture_frame
+    from lintel.cameras.capture.decoding import capture_frame
 
     if camera.is_relayed and not settings.MEDIAMTX_API_URL:
         return CameraFailure.RELAY_NOT_CONFIGURED

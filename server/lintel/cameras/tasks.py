@@ -46,7 +46,7 @@ def apply_camera_change(camera_id: str) -> None:
 def store_incident_snapshot(incident_id: str) -> None:
     """Attach the current frame of the incident's camera, unless it has a snapshot."""
     # Imported here so that web processes, which rarely decode video, do not load FFmpeg.
-    from lintel.cameras.capture import capture_frame
+    from lintel.cameras.capture.decoding import capture_frame
 
     incident = Incident.objects.get(id=incident_id)
     is_late = timezone.now() - incident.at > MAX_SNAPSHOT_DELAY

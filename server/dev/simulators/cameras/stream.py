@@ -11,7 +11,7 @@ from zoneinfo import ZoneInfo
 
 import av
 
-from dev.simulators.cameras.scenes import FRAME_HEIGHT, FRAME_WIDTH, render_frame
+from dev.simulators.cameras.scenes.rendering import FRAME_HEIGHT, FRAME_WIDTH, render_frame
 
 FRAMES_PER_SECOND = 10
 PLAYLIST_SEGMENT_COUNT = 6

@@ -4,7 +4,7 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
-from lintel.cameras.capture import capture_frame
+from lintel.cameras.capture.decoding import capture_frame
 from lintel.cameras.failures import CameraError
 
 
@@ -97,7 +97,7 @@ def test_segment_over_size_limit_has_no_video(camera, monkeypatch):
 
 
 def test_frame_over_pixel_limit_has_no_video(camera, monkeypatch):
-    monkeypatch.setattr("lintel.cameras.capture.MAX_FRAME_PIXELS", 1000)
+    monkeypatch.setattr("lintel.cameras.capture.decoding.MAX_FRAME_PIXELS", 1000)
 
     assert get_failure(camera) == "no_video"
 
@@ -122,7 +122,7 @@ def test_closed_port_is_unreachable(scheme, camera, closed_port):
 
 @pytest.mark.parametrize("scheme", ["http", "rtsp"])
 def test_silent_camera_times_out(scheme, camera, silent_port, monkeypatch):
-    monkeypatch.setattr("lintel.cameras.capture.CAPTURE_TIMEOUT_SECONDS", 0.2)
+    monkeypatch.setattr("lintel.cameras.capture.decoding.CAPTURE_TIMEOUT_SECONDS", 0.2)
     camera.source_url = f"{scheme}://127.0.0.1:{silent_port}/index.m3u8"
 
     with pytest.raises(CameraError):

@@ -3,7 +3,7 @@ from threading import Thread
 
 import pytest
 
-from lintel.cameras.capture import capture_frame
+from lintel.cameras.capture.decoding import capture_frame
 from lintel.cameras.failures import CameraError
 from lintel.cameras.tests.factories import CameraFactory
 

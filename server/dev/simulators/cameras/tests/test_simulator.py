@@ -4,8 +4,8 @@ import pytest
 from aiohttp import test_utils, web
 
 from dev.seed.cameras import seed_cameras
-from dev.simulators.cameras import create_app
-from dev.simulators.cameras.scenes import render_frame
+from dev.simulators.cameras.app import create_app
+from dev.simulators.cameras.scenes.rendering import render_frame
 from lintel.access.models import AccessPoint
 from lintel.access.tests.factories import AccessPointFactory
 from lintel.cameras.models import Camera
