@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from django.http import HttpResponse, QueryDict
-from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.decorators import action
@@ -11,7 +10,11 @@ from rest_framework.response import Response
 from lintel.cameras.models import Camera
 from lintel.cameras.serializers import CameraSerializer, StreamAuthorizationSerializer
 from lintel.cameras.tokens import is_valid_stream_token
-from lintel.core.image_responses import FirstRendererNegotiation, build_image_response
+from lintel.core.image_responses import (
+    IMAGE_RESPONSES,
+    FirstRendererNegotiation,
+    build_image_response,
+)
 from lintel.core.views import PublicView
 from lintel.sites.viewsets import SiteScopedViewSet
 
@@ -21,9 +24,7 @@ class CameraViewSet(SiteScopedViewSet[Camera]):
     serializer_class = CameraSerializer
     ordering = ("name", "id")
 
-    @extend_schema(
-        operation_id="getCameraThumbnail", responses={(200, "image/jpeg"): OpenApiTypes.BINARY}
-    )
+    @extend_schema(operation_id="getCameraThumbnail", responses=IMAGE_RESPONSES)
     @action(
         detail=True,
         url_path="thumbnail",

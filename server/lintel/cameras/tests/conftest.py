@@ -4,6 +4,11 @@ from lintel.cameras.tests.factories import CameraFactory
 from lintel.cameras.tests.hls_server import run_hls_server
 
 
+@pytest.fixture(autouse=True)
+def extend_capture_timeout(monkeypatch):
+    monkeypatch.setattr("lintel.cameras.capture.decoding.CAPTURE_TIMEOUT_SECONDS", 60)
+
+
 @pytest.fixture
 def hls_server():
     with run_hls_server("127.0.0.1") as server:

@@ -15,7 +15,7 @@ def get_failure(camera):
 
 
 @pytest.fixture
-def silent_port():
+def unresponsive_port():
     """A port that accepts connections and never responds."""
     with socket.create_server(("127.0.0.1", 0)) as listener:
         yield listener.getsockname()[1]
@@ -121,9 +121,9 @@ def test_closed_port_is_unreachable(scheme, camera, closed_port):
 
 
 @pytest.mark.parametrize("scheme", ["http", "rtsp"])
-def test_silent_camera_times_out(scheme, camera, silent_port, monkeypatch):
+def test_unresponsive_camera_times_out(scheme, camera, unresponsive_port, monkeypatch):
     monkeypatch.setattr("lintel.cameras.capture.decoding.CAPTURE_TIMEOUT_SECONDS", 0.2)
-    camera.source_url = f"{scheme}://127.0.0.1:{silent_port}/index.m3u8"
+    camera.source_url = f"{scheme}://127.0.0.1:{unresponsive_port}/index.m3u8"
 
     with pytest.raises(CameraError):
         capture_frame(camera, max_size=(640, 640))
