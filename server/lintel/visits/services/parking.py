@@ -1,5 +1,6 @@
 """Parking assignment. Each function runs inside the caller's transaction, which saves the visit."""
 
+from django.conf import settings
 from django.db import DatabaseError, connection
 from django.utils import timezone
 
@@ -7,8 +8,6 @@ from lintel.core.errors import ConflictError
 from lintel.core.locks import lock_row
 from lintel.sites.models import Site
 from lintel.visits.models import ParkingAssignment, ParkingIssue, ParkingSpace, Visit
-
-LOCK_TIMEOUT_MS = 5000
 
 
 class ParkingConflictError(ConflictError):
@@ -65,8 +64,9 @@ def release_parking_space(visit: Visit) -> None:
 
 def lock_site_parking(visit: Visit) -> None:
     """Serialize the site's assignments. The exclusion constraint alone causes deadlocks."""
+    lock_timeout = f"{settings.PARKING_LOCK_TIMEOUT_MS}ms"
     with connection.cursor() as cursor:
-        cursor.execute("SELECT set_config('lock_timeout', %s, true)", [f"{LOCK_TIMEOUT_MS}ms"])
+        cursor.execute("SELECT set_config('lock_timeout', %s, true)", [lock_timeout])
     lock_row(Site, id=visit.site_id)
 
 

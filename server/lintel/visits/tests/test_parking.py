@@ -67,10 +67,8 @@ def test_past_start_alone_is_valid(parking_space, post_parked_visit):
     assert post_parked_visit(startAt="2027-03-01T14:00:00Z").status_code == 201
 
 
-def test_lock_timeout_is_unconfirmed(
-    transactional_db, parking_space, post_parked_visit, monkeypatch
-):
-    monkeypatch.setattr("lintel.visits.services.parking.LOCK_TIMEOUT_MS", 10)
+def test_lock_timeout_is_unconfirmed(transactional_db, parking_space, post_parked_visit, settings):
+    settings.PARKING_LOCK_TIMEOUT_MS = 10
 
     with psycopg.connect(**connection.get_connection_params()) as lock_holder:
         lock_holder.execute("SELECT FROM sites_site FOR NO KEY UPDATE")
