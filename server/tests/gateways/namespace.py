@@ -19,7 +19,6 @@ CLONE_NEWNET = 0x40000000
 CURRENT_NAMESPACE_PATH = Path("/proc/thread-self/ns/net")
 LAN_INTERFACE = "lan0"
 LAN_ADDRESS = "10.77.0.1"
-LAN_NETWORK = "10.77.0.0/24"
 
 # os.unshare() and os.setns() need Python 3.12.
 libc = ctypes.CDLL(None, use_errno=True)

@@ -1,5 +1,4 @@
 import pytest
-from django.utils import translation
 
 from lintel.accounts.tests.factories import StaffUserFactory
 from lintel.console.tests.pages import create_console_client
@@ -18,10 +17,3 @@ def console_client(administrator):
 @pytest.fixture
 def operator_client(db):
     return create_console_client(StaffUserFactory(site=None, is_superuser=True))
-
-
-@pytest.fixture(autouse=True)
-def reset_language():
-    """LocaleMiddleware leaves the request's language active in the test's thread."""
-    yield
-    translation.deactivate()

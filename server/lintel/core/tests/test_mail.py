@@ -43,9 +43,8 @@ def test_invalid_address_does_not_block_later_mail(db, mailoutbox):
 
 @pytest.mark.parametrize(("attempt_count", "expected_seconds"), [(0, 30), (2, 120), (20, 3600)])
 def test_retry_delay_doubles_up_to_one_hour(
-    db, refused_connection, time_machine, attempt_count, expected_seconds
+    db, refused_connection, clock, attempt_count, expected_seconds
 ):
-    time_machine.move_to("2027-03-01T15:00:00Z", tick=False)
     PendingMailFactory(attempt_count=attempt_count)
 
     send_pending_mail()
@@ -63,13 +62,10 @@ def test_outage_costs_one_connection_attempt_per_batch(db, refused_connection):
 
 
 @pytest.mark.parametrize(("elapsed_minutes", "expected_count"), [(9, 0), (10, 1)])
-def test_claim_of_crashed_worker_expires(
-    db, mailoutbox, time_machine, elapsed_minutes, expected_count
-):
-    time_machine.move_to("2027-03-01T15:00:00Z", tick=False)
+def test_claim_of_crashed_worker_expires(db, mailoutbox, clock, elapsed_minutes, expected_count):
     PendingMailFactory()
     claim_due_mail()
-    time_machine.shift(timedelta(minutes=elapsed_minutes))
+    clock.shift(timedelta(minutes=elapsed_minutes))
 
     send_pending_mail()
 

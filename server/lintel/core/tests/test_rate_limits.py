@@ -9,8 +9,7 @@ from lintel.core.rate_limits import RateLimit
 
 
 @pytest.fixture
-def exhausted_limit(time_machine):
-    time_machine.move_to("2027-03-01T15:00:00Z", tick=False)
+def exhausted_limit(clock):
     rate_limit = RateLimit("test", max_count=2, window_seconds=60)
     rate_limit.check_request("first-key")
     rate_limit.check_request("first-key")
@@ -26,8 +25,8 @@ def test_keys_have_separate_counters(exhausted_limit):
     assert exhausted_limit.allow_request("second-key")
 
 
-def test_counter_resets_after_window(exhausted_limit, time_machine):
-    time_machine.shift(61)
+def test_counter_resets_after_window(exhausted_limit, clock):
+    clock.shift(61)
 
     assert exhausted_limit.allow_request("first-key")
 

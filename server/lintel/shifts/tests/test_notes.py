@@ -6,10 +6,7 @@ import pytest
 from lintel.shifts.services import confirm_shift_note
 from lintel.shifts.tests.factories import ShiftNoteFactory
 
-
-@pytest.fixture(autouse=True)
-def freeze_time(time_machine):
-    time_machine.move_to("2027-03-04T15:00:00Z", tick=False)
+pytestmark = pytest.mark.usefixtures("clock")
 
 
 @pytest.fixture
@@ -63,7 +60,7 @@ def test_confirmed_note_is_published(staff_client, note, capture_events):
 
 
 @pytest.mark.parametrize(
-    ("created_at", "expected_count"), [("2027-02-25T15:01:00Z", 1), ("2027-02-25T15:00:00Z", 0)]
+    ("created_at", "expected_count"), [("2027-02-22T15:01:00Z", 1), ("2027-02-22T15:00:00Z", 0)]
 )
 def test_recent_covers_7_days(staff_client, site, created_at, expected_count):
     ShiftNoteFactory(site=site, created_at=datetime.fromisoformat(created_at))
@@ -78,18 +75,18 @@ def test_confirmation_records_user_and_time(staff_client, staff_user, note):
         {
             "userId": str(staff_user.id),
             "userName": "Camila Rojas",
-            "confirmedAt": "2027-03-04T15:00:00Z",
+            "confirmedAt": "2027-03-01T15:00:00Z",
         }
     ]
 
 
 def test_repeated_confirmation_keeps_first_time(staff_client, note, time_machine):
     staff_client.post(f"/shift-notes/{note.id}/confirm")
-    time_machine.move_to("2027-03-04T15:05:00Z", tick=False)
+    time_machine.move_to("2027-03-01T15:05:00Z", tick=False)
 
     [confirmation] = staff_client.post(f"/shift-notes/{note.id}/confirm").json()["confirmations"]
 
-    assert confirmation["confirmedAt"] == "2027-03-04T15:00:00Z"
+    assert confirmation["confirmedAt"] == "2027-03-01T15:00:00Z"
 
 
 def test_list_takes_three_queries(staff_client, staff_user, site, note, django_assert_num_queries):

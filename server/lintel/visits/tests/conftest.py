@@ -4,9 +4,8 @@ from lintel.visits.tests.factories import ParkingSpaceFactory
 
 
 @pytest.fixture(autouse=True)
-def freeze_time(time_machine):
-    """12:00 in the site's time zone, America/Santiago."""
-    time_machine.move_to("2027-03-01T15:00:00Z", tick=False)
+def freeze_time(clock):
+    """Every test of this app runs at the time of `clock`, 2027-03-01T15:00:00Z."""
 
 
 @pytest.fixture
