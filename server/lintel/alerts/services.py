@@ -88,7 +88,11 @@ def resolve_incident(incident_id: UUID, *, actor: StaffUser, note: str) -> Incid
 
 @transaction.atomic
 def attach_snapshot(incident_id: UUID, jpeg_bytes: bytes) -> None:
+    """Keep the first snapshot. Retention would never delete a file that a second one replaced."""
     incident = Incident.objects.select_for_update().get(id=incident_id)
+    if incident.snapshot:
+        return
+
     incident.snapshot.save(f"{incident.id}.jpg", ContentFile(jpeg_bytes), save=False)
     update_incident(incident)
 

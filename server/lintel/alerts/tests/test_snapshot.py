@@ -1,3 +1,5 @@
+from pathlib import Path
+
 import pytest
 
 from lintel.alerts.services import attach_snapshot
@@ -36,3 +38,12 @@ def test_missing_snapshot_is_not_found(staff_client, site):
     incident = IncidentFactory(site=site)
 
     assert staff_client.get(f"/incidents/{incident.id}/snapshot").status_code == 404
+
+
+def test_second_snapshot_stores_no_file(site, settings):
+    incident = IncidentFactory(site=site)
+    attach_snapshot(incident.id, JPEG_BYTES)
+
+    attach_snapshot(incident.id, JPEG_BYTES)
+
+    assert len(list(Path(settings.MEDIA_ROOT).rglob("*.jpg"))) == 1
