@@ -5,6 +5,7 @@ from django.db import transaction
 from lintel.access.models import AccessPoint
 from lintel.access.queries import CREDENTIAL_FIELDS, select_access_points
 from lintel.access.serializers import AccessPointSerializer
+from lintel.core.locks import lock_row
 from lintel.core.serializers import serialize_row
 from lintel.realtime.publishing import publish_event
 from lintel.sites.models import Site
@@ -32,6 +33,8 @@ def save_access_point(access_point: AccessPoint, *, changed_fields: Iterable[str
 
 
 def clear_previous_default(access_point: AccessPoint) -> None:
+    # Without the lock, a double submit violates access_point_one_default_per_type.
+    lock_row(Site, id=access_point.site_id)
     defaults = select_access_points().filter(
         site_id=access_point.site_id, type=access_point.type, is_default=True
     )
