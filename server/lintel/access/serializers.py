@@ -5,8 +5,7 @@ from rest_framework import serializers
 
 from lintel.access.models import AccessEvent, AccessPoint, FailureReason
 from lintel.accounts.serializers import QueuedWriteSerializer
-from lintel.alerts.fields import NullableChoiceField
-from lintel.core.fields import OccurredAtField, TimestampField
+from lintel.core.fields import NullableChoiceField, OccurredAtField, TimestampField
 
 
 class AccessPointSerializer(serializers.ModelSerializer[AccessPoint]):

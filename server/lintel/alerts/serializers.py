@@ -3,9 +3,8 @@ import uuid
 from django.urls import reverse
 from rest_framework import serializers
 
-from lintel.alerts.fields import NullableChoiceField
 from lintel.alerts.models import Alert, Incident, SubjectType
-from lintel.core.fields import OptionalTextField
+from lintel.core.fields import NullableChoiceField, OptionalTextField
 
 MAX_NOTE_LENGTH = 2000
 

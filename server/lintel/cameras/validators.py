@@ -1,8 +1,7 @@
-import httpx
 from django.core.exceptions import ValidationError
 from django.utils.translation import gettext as _
 
-from lintel.devices.validators import MAX_PORT
+from lintel.devices.validators import is_valid_device_url
 
 SOURCE_SCHEMES = ("rtsp", "http", "https")
 
@@ -18,10 +17,4 @@ def validate_source_url(source_url: str) -> None:
 
 
 def is_valid_source_url(source_url: str) -> bool:
-    try:
-        url = httpx.URL(source_url)
-    except httpx.InvalidURL:
-        return False
-    has_origin = url.scheme in SOURCE_SCHEMES and bool(url.raw_host)
-    has_valid_port = url.port is None or 0 < url.port <= MAX_PORT
-    return has_origin and has_valid_port and not (url.userinfo or url.fragment)
+    return is_valid_device_url(source_url, SOURCE_SCHEMES)

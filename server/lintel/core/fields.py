@@ -1,5 +1,6 @@
-"""Serializer fields shared by the request serializers."""
+"""Serializer fields that several apps share."""
 
+from collections.abc import Sequence
 from datetime import UTC, datetime
 from typing import Any
 
@@ -39,3 +40,13 @@ class OccurredAtField(TimestampField):
 
     def to_internal_value(self, value: Any) -> datetime:
         return min(super().to_internal_value(value), timezone.now())
+
+
+class NullableChoiceField(serializers.ChoiceField):
+    """A response field that renders a blank choice as null."""
+
+    def __init__(self, choices: Sequence[str], **kwargs: Any) -> None:
+        super().__init__(choices, read_only=True, allow_null=True, **kwargs)
+
+    def to_representation(self, value: Any) -> Any:
+        return super().to_representation(value) or None

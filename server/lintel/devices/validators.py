@@ -1,3 +1,5 @@
+from collections.abc import Collection
+
 import httpx
 from cryptography import x509
 from django.core.exceptions import ValidationError
@@ -14,14 +16,19 @@ def validate_base_url(base_url: str) -> None:
 
 
 def is_valid_base_url(base_url: str) -> bool:
+    # The URL is stored unencrypted, and a query can hold a credential.
+    return is_valid_device_url(base_url, ("http", "https")) and not httpx.URL(base_url).query
+
+
+def is_valid_device_url(device_url: str, schemes: Collection[str]) -> bool:
     try:
-        url = httpx.URL(base_url)
+        url = httpx.URL(device_url)
     except httpx.InvalidURL:
         return False
-    has_origin = url.scheme in ("http", "https") and bool(url.raw_host)
+
+    has_origin = url.scheme in schemes and bool(url.raw_host)
     has_valid_port = url.port is None or 0 < url.port <= MAX_PORT
-    # The URL is stored unencrypted, so it must have no part that can hold a credential.
-    return has_origin and has_valid_port and not (url.userinfo or url.query or url.fragment)
+    return has_origin and has_valid_port and not (url.userinfo or url.fragment)
 
 
 def validate_certificate(certificate: str) -> None:

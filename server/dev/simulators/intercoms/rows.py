@@ -3,7 +3,7 @@
 from typing import Any
 
 from lintel.calls.models import Intercom
-from lintel.devices.tokens import hash_device_token
+from lintel.core.tokens import hash_token
 
 
 def get_simulator_token(intercom: Intercom) -> str:
@@ -13,7 +13,7 @@ def get_simulator_token(intercom: Intercom) -> str:
 
 def create_simulated_intercom(**fields: Any) -> Intercom:
     intercom = Intercom(protocol=Intercom.Protocol.WEBSOCKET, **fields)
-    intercom.token_hash = hash_device_token(get_simulator_token(intercom))
+    intercom.token_hash = hash_token(get_simulator_token(intercom))
     intercom.save()
     return intercom
 
@@ -22,5 +22,5 @@ def list_simulated_intercoms() -> list[Intercom]:
     return [
         intercom
         for intercom in Intercom.objects.order_by("name")
-        if intercom.token_hash == hash_device_token(get_simulator_token(intercom))
+        if intercom.token_hash == hash_token(get_simulator_token(intercom))
     ]

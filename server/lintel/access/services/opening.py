@@ -8,7 +8,6 @@ from asgiref.sync import async_to_sync
 from django.conf import settings
 from django.db import connection, transaction
 from django.utils import timezone
-from rest_framework.exceptions import ValidationError
 
 from lintel.access.controllers import send_open_command
 from lintel.access.models import AccessEvent, AccessPoint, FailureReason
@@ -16,6 +15,7 @@ from lintel.access.queries import select_access_events, select_controllers
 from lintel.access.services.events import record_access_event
 from lintel.access.services.health import record_controller_health
 from lintel.accounts.models import StaffUser
+from lintel.core.errors import IdUnavailableError
 
 ABANDONED_ATTEMPT_MARGIN = timedelta(minutes=1)
 
@@ -116,7 +116,7 @@ def log_open_failure(
 def get_or_create_attempt(
     event_id: UUID, access_point: AccessPoint, **fields: object
 ) -> tuple[AccessEvent, bool]:
-    """Raises ValidationError if `event_id` is not that of an attempt to open `access_point`."""
+    """Raises IdUnavailableError if another door or kind of event has `event_id`."""
     event, is_new = AccessEvent.objects.get_or_create(
         id=event_id,
         defaults={
@@ -128,5 +128,5 @@ def get_or_create_attempt(
         },
     )
     if event.access_point_id != access_point.id or event.kind != AccessEvent.Kind.REMOTE_OPEN:
-        raise ValidationError({"event_id": f"Id {event_id} is not available."})
+        raise IdUnavailableError("event_id", event_id)
     return event, is_new
