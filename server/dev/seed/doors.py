@@ -7,8 +7,8 @@ from django.utils import timezone
 from dev.simulators.cameras.scenes.rendering import render_frame
 from dev.simulators.controllers.state import OFFLINE_DOOR_NAME, create_simulated_access_point
 from lintel.access.models import AccessEvent, AccessPoint, ControllerEvent
-from lintel.access.services import record_access_event
 from lintel.access.services.controller_events import ControllerReport, record_controller_event
+from lintel.access.services.events import record_access_event
 from lintel.accounts.models import StaffUser
 from lintel.alerts.models import Incident
 from lintel.alerts.services import (

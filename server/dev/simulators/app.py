@@ -1,7 +1,8 @@
 from aiohttp import web
 
-from dev.simulators import controllers, inbox, intercoms, site_fixtures
+from dev.simulators import inbox, intercoms, site_fixtures
 from dev.simulators.cameras import app as cameras
+from dev.simulators.controllers import app as controllers
 
 
 def create_app() -> web.Application:

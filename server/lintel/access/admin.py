@@ -8,7 +8,8 @@ from django_stubs_ext import StrOrPromise
 
 from lintel.access.admin_forms import DRIVER_FIELDS, AccessPointForm, build_display_condition
 from lintel.access.models import AccessEvent, AccessPoint
-from lintel.access.services import health, save_access_point
+from lintel.access.services import health
+from lintel.access.services.access_points import save_access_point
 from lintel.access.webhook.urls import build_webhook_url
 from lintel.devices.admin import TokenDeviceAdmin
 from lintel.devices.tokens import issue_device_token

@@ -2,7 +2,7 @@ from typing import Any
 
 from django.utils.translation import gettext_lazy as _
 
-from lintel.access.drivers import DRIVERS
+from lintel.access.drivers.registry import DRIVERS
 from lintel.access.models import AccessPoint
 from lintel.devices.admin_forms import DeviceForm
 

@@ -12,8 +12,8 @@ import httpx
 from django.conf import settings
 from django.utils import timezone
 
-from lintel.access.drivers import DRIVERS
 from lintel.access.drivers.base import ControllerError, Driver
+from lintel.access.drivers.registry import DRIVERS
 from lintel.access.models import AccessPoint, FailureReason
 from lintel.devices.addresses import AddressNotAllowedError
 from lintel.devices.http import create_device_client

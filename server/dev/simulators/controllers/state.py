@@ -9,7 +9,7 @@ from django.conf import settings
 
 from lintel.access.models import AccessPoint
 from lintel.access.queries import select_controllers
-from lintel.access.services import save_access_point
+from lintel.access.services.access_points import save_access_point
 
 API_TOKEN = "simulated-controller-token"
 # The simulator keeps no state across restarts, so this seeded door starts offline by its name.

@@ -1,7 +1,7 @@
 import pytest
 
 from lintel.access.models import AccessPoint
-from lintel.access.services import find_linked_access_point, save_access_point
+from lintel.access.services.access_points import find_linked_access_point, save_access_point
 from lintel.access.tests.factories import AccessEventFactory, AccessPointFactory
 
 

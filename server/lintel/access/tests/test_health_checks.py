@@ -1,7 +1,7 @@
 import pytest
 
 from lintel.access.models import AccessPoint
-from lintel.access.services import save_access_point
+from lintel.access.services.access_points import save_access_point
 from lintel.access.services.health import check_connection
 from lintel.access.tasks import check_access_points
 from lintel.access.tests.factories import AccessPointFactory

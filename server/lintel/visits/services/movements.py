@@ -7,7 +7,8 @@ from uuid import UUID
 from django.db import transaction
 
 from lintel.access.models import AccessEvent
-from lintel.access.services import find_linked_access_point, record_access_event
+from lintel.access.services.access_points import find_linked_access_point
+from lintel.access.services.events import record_access_event
 from lintel.accounts.models import StaffUser
 from lintel.units.mail import notify_visitor_entry
 from lintel.visits.models import Visit
