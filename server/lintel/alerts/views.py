@@ -51,13 +51,13 @@ class IncidentViewSet(SiteScopedViewSet[Incident]):
         )
 
     @extend_schema(operation_id="acknowledgeIncident", request=None)
-    @action(detail=True, methods=["post"])
-    def acknowledge(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="acknowledge")
+    def acknowledge_incident(self, request: Request, pk: UUID) -> Response:
         return self.build_response(services.acknowledge_incident(pk, actor=self.user))
 
     @extend_schema(operation_id="resolveIncident", request=IncidentResolutionSerializer)
-    @action(detail=True, methods=["post"])
-    def resolve(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="resolve")
+    def resolve_incident(self, request: Request, pk: UUID) -> Response:
         incident = self.get_object()
         note = self.validate_request(IncidentResolutionSerializer)["note"]
         return self.build_response(

@@ -15,9 +15,9 @@ class BearerAuth(httpx.Auth):
 
 
 class ChallengeAuth(httpx.Auth):
-    """Answers one Digest challenge, or one Basic challenge over HTTPS.
+    """Responds to one Digest challenge, or one Basic challenge over HTTPS.
 
-    Basic over HTTP would disclose the password to anything that answers at the device's address.
+    Basic over HTTP would disclose the password to any host at the device's address.
     """
 
     def __init__(self, username: str, password: str) -> None:
@@ -29,7 +29,7 @@ class ChallengeAuth(httpx.Auth):
         if response.status_code != httpx.codes.UNAUTHORIZED:
             return
         if offers_scheme(response, "digest"):
-            yield answer_digest_challenge(digest_flow, response)
+            yield build_digest_request(digest_flow, response)
         elif offers_scheme(response, "basic") and request.url.scheme == "https":
             yield from httpx.BasicAuth(*self.credentials).auth_flow(request)
 
@@ -39,7 +39,7 @@ def offers_scheme(response: httpx.Response, scheme: str) -> bool:
     return any(challenge.lower().startswith(f"{scheme} ") for challenge in challenges)
 
 
-def answer_digest_challenge(digest_flow: AuthFlow, response: httpx.Response) -> httpx.Request:
+def build_digest_request(digest_flow: AuthFlow, response: httpx.Response) -> httpx.Request:
     try:
         return digest_flow.send(response)
     except (KeyError, ValueError, NotImplementedError) as error:

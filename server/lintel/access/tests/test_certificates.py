@@ -35,7 +35,7 @@ def test_certificate_of_other_device_is_untrusted(access_point, open_door):
     assert open_door() == "certificate_untrusted"
 
 
-def test_basic_challenge_over_https_is_answered(access_point, controller, open_door):
+def test_basic_challenge_over_https_gets_credentials(access_point, controller, open_door):
     access_point.driver = "axis"
     access_point.certificate = CERTIFICATE
     controller.scheme = BasicScheme()

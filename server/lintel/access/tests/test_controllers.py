@@ -41,7 +41,7 @@ def test_wrong_password_is_sent_once(access_point, controller, open_door):
     assert ["Authorization" in headers for headers in controller.request_headers] == [False, True]
 
 
-def test_basic_challenge_over_http_is_not_answered(access_point, controller, open_door):
+def test_basic_challenge_over_http_gets_no_credentials(access_point, controller, open_door):
     access_point.driver = "axis"
     controller.scheme = BasicScheme()
 

@@ -58,7 +58,7 @@ def test_event_after_acknowledgement_opens_new_incident(post_event):
 
 
 @pytest.mark.parametrize(("delay_seconds", "expected_audible"), [(59, False), (60, True)])
-def test_door_sounds_once_a_minute(post_event, clock, delay_seconds, expected_audible):
+def test_alert_is_audible_once_a_minute(post_event, clock, delay_seconds, expected_audible):
     post_event("forced")
     clock.shift(delay_seconds)
 
@@ -67,7 +67,7 @@ def test_door_sounds_once_a_minute(post_event, clock, delay_seconds, expected_au
     assert Alert.objects.latest("at").is_audible is expected_audible
 
 
-def test_second_door_sounds_in_same_minute(anonymous_client, site, post_event):
+def test_alert_of_second_door_is_audible_in_same_minute(anonymous_client, site, post_event):
     token = issue_device_token(AccessPointFactory(site=site, name="Pool gate"))
     post_event("forced")
 

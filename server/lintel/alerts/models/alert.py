@@ -9,7 +9,7 @@ from lintel.sites.models import SiteScopedModel
 
 
 class Alert(SiteScopedModel):
-    """One row of the Alerts feed. The app words it from `kind`, in the user's language."""
+    """One row of the Alerts feed. The app derives its localized text from `kind`."""
 
     class Kind(models.TextChoices):
         REMOTE_OPEN = "remote_open"

@@ -29,7 +29,7 @@ class Incident(SiteScopedModel):
 
     kind = models.CharField(_("kind"), max_length=24, choices=Kind)
     source = models.CharField(_("source"), max_length=8, choices=Source)
-    # The app shows the title of a manual incident, and words any other from `kind`.
+    # The app shows the title of a manual incident, and localizes `kind` for any other.
     title = models.CharField(_("title"), max_length=120)
     description = models.TextField(_("details"), blank=True)
     location = models.CharField(_("location"), max_length=120, blank=True)
