@@ -7,7 +7,6 @@ import pytest
 from dev.processes import wait_until
 from lintel.access.models import AccessEvent
 from lintel.access.tests.factories import AccessPointFactory
-from lintel.access.tests.fake_controller import run_fake_controller
 from lintel.alerts.models import Incident
 from lintel.devices.tokens import issue_device_token
 
@@ -21,11 +20,6 @@ def server(start_server):
 @pytest.fixture
 def client(server, connect_http, staff_user):
     return connect_http(server, staff_user)
-
-
-@pytest.fixture
-def controller(exit_stack):
-    return exit_stack.enter_context(run_fake_controller())
 
 
 @pytest.fixture

@@ -3,19 +3,12 @@ from asgiref.sync import async_to_sync
 
 from lintel.access.controllers import check_controller, send_open_command
 from lintel.access.tests.factories import AccessPointFactory
-from lintel.access.tests.fake_controller import run_fake_controller
 from lintel.devices.tokens import issue_device_token
 
 
 @pytest.fixture(autouse=True)
 def extend_controller_timeout(settings):
     settings.CONTROLLER_TIMEOUT_SECONDS = 60
-
-
-@pytest.fixture
-def controller():
-    with run_fake_controller() as controller:
-        yield controller
 
 
 @pytest.fixture
@@ -47,9 +40,3 @@ def webhook_url(access_point):
 @pytest.fixture
 def post_event(anonymous_client, webhook_url):
     return lambda kind, **body: anonymous_client.post(webhook_url, {"kind": kind, **body})
-
-
-@pytest.fixture
-def clock(time_machine):
-    time_machine.move_to("2027-03-01T15:00:00Z", tick=False)
-    return time_machine

@@ -16,10 +16,17 @@ def configure_driver(access_point, controller):
 def test_open_sends_access_door(controller, open_door):
     controller.reply = Reply({})
 
-    assert open_door() is None
+    open_door()
+
     assert controller.requests == [
         ("POST", "/vapix/doorcontrol", {"tdc:AccessDoor": {"Token": "Door0"}})
     ]
+
+
+def test_open_reports_success(controller, open_door):
+    controller.reply = Reply({})
+
+    assert open_door() is None
 
 
 @pytest.mark.parametrize(
@@ -39,7 +46,14 @@ def test_open_reports_failure(controller, open_door, reply, expected_reason):
 def test_health_check_only_reads(controller, check_health):
     controller.reply = Reply({"DoorState": {"DoorMode": "Locked", "Alarm": "Normal"}})
 
-    assert check_health() is None
+    check_health()
+
     assert controller.requests == [
         ("POST", "/vapix/doorcontrol", {"tdc:GetDoorState": {"Token": "Door0"}})
     ]
+
+
+def test_health_check_reports_success(controller, check_health):
+    controller.reply = Reply({"DoorState": {"DoorMode": "Locked", "Alarm": "Normal"}})
+
+    assert check_health() is None

@@ -12,13 +12,20 @@ def configure_driver(access_point, controller):
     controller.scheme = DigestScheme()
 
 
+def test_open_sends_open_door(controller, open_door):
+    controller.reply = Reply("OK\r\n")
+
+    open_door()
+
+    assert controller.requests == [("GET", OPEN_TARGET, "")]
+
+
 @pytest.mark.parametrize("algorithm", ["MD5", "SHA-256"])
-def test_open_sends_open_door(controller, open_door, algorithm):
+def test_open_reports_success(controller, open_door, algorithm):
     controller.scheme = DigestScheme(algorithm)
     controller.reply = Reply("OK\r\n")
 
     assert open_door() is None
-    assert controller.requests == [("GET", OPEN_TARGET, "")]
 
 
 @pytest.mark.parametrize(
@@ -39,5 +46,12 @@ def test_open_reports_failure(controller, open_door, reply, expected_reason):
 def test_health_check_only_reads(controller, check_health):
     controller.reply = Reply("type=ASI7213X\r\n")
 
-    assert check_health() is None
+    check_health()
+
     assert controller.requests == [("GET", "/cgi-bin/magicBox.cgi?action=getDeviceType", "")]
+
+
+def test_health_check_reports_success(controller, check_health):
+    controller.reply = Reply("type=ASI7213X\r\n")
+
+    assert check_health() is None

@@ -4,8 +4,13 @@ from lintel.access.tests.fake_controller import Reply
 
 
 def test_open_sends_one_pulse(controller, open_door):
-    assert open_door() is None
+    open_door()
+
     assert controller.requests == [("POST", "/open", {"door": 1, "pulseSeconds": 3})]
+
+
+def test_open_reports_success(open_door):
+    assert open_door() is None
 
 
 def test_path_of_base_url_is_kept(access_point, controller, open_door):
@@ -39,5 +44,10 @@ def test_wrong_token_is_rejected(access_point, open_door):
 
 
 def test_health_check_only_reads(controller, check_health):
-    assert check_health() is None
+    check_health()
+
     assert controller.requests == [("GET", "/health?door=1", "")]
+
+
+def test_health_check_reports_success(check_health):
+    assert check_health() is None

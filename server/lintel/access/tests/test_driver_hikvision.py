@@ -67,5 +67,12 @@ def test_open_reports_failure(controller, open_door, reply, expected_reason):
 def test_health_check_only_reads(controller, check_health):
     controller.reply = Reply(f'<DeviceInfo xmlns="{NAMESPACE}"><model>K2604</model></DeviceInfo>')
 
-    assert check_health() is None
+    check_health()
+
     assert controller.requests == [("GET", "/ISAPI/System/deviceInfo", "")]
+
+
+def test_health_check_reports_success(controller, check_health):
+    controller.reply = Reply(f'<DeviceInfo xmlns="{NAMESPACE}"><model>K2604</model></DeviceInfo>')
+
+    assert check_health() is None

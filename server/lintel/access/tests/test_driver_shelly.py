@@ -18,10 +18,17 @@ def configure_driver(access_point, controller):
 def test_open_sends_pulse_that_device_times(controller, open_door):
     controller.reply = Reply({"id": 1, "result": {"was_on": False}})
 
-    assert open_door() is None
+    open_door()
+
     assert controller.requests == [
         build_request("Switch.Set", {"id": 0, "on": True, "toggle_after": 3})
     ]
+
+
+def test_open_reports_success(controller, open_door):
+    controller.reply = Reply({"id": 1, "result": {"was_on": False}})
+
+    assert open_door() is None
 
 
 @pytest.mark.parametrize(
@@ -41,5 +48,12 @@ def test_open_reports_failure(controller, open_door, reply, expected_reason):
 def test_health_check_only_reads(controller, check_health):
     controller.reply = Reply({"id": 1, "result": {"id": 0, "output": False}})
 
-    assert check_health() is None
+    check_health()
+
     assert controller.requests == [build_request("Switch.GetStatus", {"id": 0})]
+
+
+def test_health_check_reports_success(controller, check_health):
+    controller.reply = Reply({"id": 1, "result": {"id": 0, "output": False}})
+
+    assert check_health() is None

@@ -20,11 +20,16 @@ def configure_driver(access_point, controller):
 
 
 def test_open_triggers_monostable_switch(controller, open_door):
-    assert open_door() is None
+    open_door()
+
     assert controller.requests == [
         ("GET", "/api/switch/caps?switch=2", ""),
         ("GET", "/api/switch/ctrl?switch=2&action=trigger", ""),
     ]
+
+
+def test_open_reports_success(open_door):
+    assert open_door() is None
 
 
 @pytest.mark.parametrize(
@@ -49,5 +54,10 @@ def test_error_with_http_200_is_failure(controller, open_door, error_code, expec
 
 
 def test_health_check_only_reads(controller, check_health):
-    assert check_health() is None
+    check_health()
+
     assert controller.requests == [("GET", "/api/switch/caps?switch=2", "")]
+
+
+def test_health_check_reports_success(check_health):
+    assert check_health() is None

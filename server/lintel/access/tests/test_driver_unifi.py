@@ -12,8 +12,15 @@ def configure_driver(access_point):
 def test_open_sends_unlock(controller, open_door):
     controller.reply = Reply({"code": "SUCCESS", "data": "success", "msg": "success"})
 
-    assert open_door() is None
+    open_door()
+
     assert controller.requests == [("PUT", "/api/v1/developer/doors/4f1c/unlock", {})]
+
+
+def test_open_reports_success(controller, open_door):
+    controller.reply = Reply({"code": "SUCCESS", "data": "success", "msg": "success"})
+
+    assert open_door() is None
 
 
 def test_door_identifier_stays_one_path_segment(access_point, controller, check_health):
@@ -42,8 +49,15 @@ def test_open_reports_failure(controller, open_door, reply, expected_reason):
 def test_health_check_only_reads(controller, check_health):
     controller.reply = Reply({"code": "SUCCESS", "data": {"id": "4f1c", "is_bind_hub": True}})
 
-    assert check_health() is None
+    check_health()
+
     assert controller.requests == [("GET", "/api/v1/developer/doors/4f1c", "")]
+
+
+def test_health_check_reports_success(controller, check_health):
+    controller.reply = Reply({"code": "SUCCESS", "data": {"id": "4f1c", "is_bind_hub": True}})
+
+    assert check_health() is None
 
 
 def test_door_without_hub_is_unreachable(controller, check_health):

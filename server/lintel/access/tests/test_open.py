@@ -26,12 +26,19 @@ def test_confirmed_command_is_ok(post_open):
     assert post_open().json() == {"result": "ok"}
 
 
-def test_history_names_door_and_actor(post_open, staff_client):
+def test_confirmed_command_is_logged_ok(post_open, staff_client):
     post_open()
 
     [event] = staff_client.get("/access-events").json()["results"]
 
     assert (event["kind"], event["result"], event["failureReason"]) == ("remote_open", "ok", None)
+
+
+def test_history_names_door_and_actor(post_open, staff_client):
+    post_open()
+
+    [event] = staff_client.get("/access-events").json()["results"]
+
     assert (event["accessPointName"], event["actorName"]) == ("Main entrance", "Camila Rojas")
 
 

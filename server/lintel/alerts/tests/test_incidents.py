@@ -5,36 +5,38 @@ import pytest
 from lintel.alerts.models import Alert, Incident
 from lintel.alerts.tests.factories import IncidentFactory
 
-
-@pytest.fixture(autouse=True)
-def freeze_time(time_machine):
-    time_machine.move_to("2027-03-01T15:00:00Z", tick=False)
+pytestmark = pytest.mark.usefixtures("clock")
 
 
 @pytest.fixture
 def post_transition(staff_client, site):
-    def post(action, *, state, note="Valve closed"):
+    def create_incident_and_post(action, *, state, note="Valve closed"):
         incident = IncidentFactory(site=site, state=state)
         return staff_client.post(f"/incidents/{incident.id}/{action}", {"note": note})
 
-    return post
+    return create_incident_and_post
 
 
-def test_report_creates_open_manual_incident(staff_client):
+def test_report_creates_open_incident(staff_client):
+    response = staff_client.post("/incidents", {"title": "Water leak"})
+
+    assert (response.status_code, response.json()["state"]) == (201, "open")
+
+
+@pytest.mark.parametrize(
+    ("field_name", "expected_value"),
+    [
+        ("kind", "manual"),
+        ("source", "manual"),
+        ("location", "Level -1"),
+        ("subjectType", None),
+        ("reportedByName", "Camila Rojas"),
+    ],
+)
+def test_report_sets_field(staff_client, field_name, expected_value):
     response = staff_client.post("/incidents", {"title": "Water leak", "location": "Level -1"})
 
-    assert response.status_code == 201
-    assert (
-        response.json().items()
-        >= {
-            "kind": "manual",
-            "source": "manual",
-            "state": "open",
-            "location": "Level -1",
-            "subjectType": None,
-            "reportedByName": "Camila Rojas",
-        }.items()
-    )
+    assert response.json()[field_name] == expected_value
 
 
 def test_report_is_published(staff_client, capture_events):
@@ -112,9 +114,9 @@ def test_transition_is_published(post_transition, capture_events, action, state)
     assert events["incident_updated"] == [response.json()]
 
 
-def test_transition_advances_updated_at(staff_client, site, time_machine):
+def test_transition_advances_updated_at(staff_client, site, clock):
     incident = IncidentFactory(site=site)
-    time_machine.shift(5)
+    clock.shift(5)
 
     response = staff_client.post(f"/incidents/{incident.id}/acknowledge")
 

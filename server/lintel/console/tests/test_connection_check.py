@@ -3,17 +3,10 @@
 import pytest
 
 from lintel.access.tests.fake_authentication import API_TOKEN
-from lintel.access.tests.fake_controller import Reply, run_fake_controller
+from lintel.access.tests.fake_controller import Reply
 from lintel.console.tests.pages import list_messages
 
 pytestmark = pytest.mark.django_db(transaction=True)
-
-
-@pytest.fixture
-def device_server(settings):
-    settings.CONTROLLER_TIMEOUT_SECONDS = 60
-    with run_fake_controller() as server:
-        yield server
 
 
 def run_connection_check(client, model_path, **values):
@@ -33,29 +26,29 @@ def check_door(client, base_url):
     )
 
 
-def test_reachable_controller_is_reported(device_server, console_client):
-    assert check_door(console_client, device_server.url) == "The connection works."
+def test_reachable_controller_is_reported(controller, console_client):
+    assert check_door(console_client, controller.url) == "The connection works."
 
 
-def test_check_sends_no_open_command(device_server, console_client):
-    check_door(console_client, device_server.url)
+def test_check_sends_no_open_command(controller, console_client):
+    check_door(console_client, controller.url)
 
-    assert device_server.requests == [("GET", "/health?door=1", "")]
+    assert controller.requests == [("GET", "/health?door=1", "")]
 
 
-def test_rejected_token_is_reported(device_server, console_client):
-    device_server.reply = Reply(status=401)
+def test_rejected_token_is_reported(controller, console_client):
+    controller.reply = Reply(status=401)
 
-    message = check_door(console_client, device_server.url)
+    message = check_door(console_client, controller.url)
 
     assert message == "The connection failed. The password or token was rejected."
 
 
-def test_camera_without_stream_is_reported(device_server, console_client):
-    device_server.reply = Reply(status=404)
+def test_camera_without_stream_is_reported(controller, console_client):
+    controller.reply = Reply(status=404)
 
     message = run_connection_check(
-        console_client, "cameras/camera", source_url=f"{device_server.url}/index.m3u8"
+        console_client, "cameras/camera", source_url=f"{controller.url}/index.m3u8"
     )
 
     assert message.startswith("The connection failed.")

@@ -8,16 +8,15 @@ from lintel.devices.health import Health, record_health
 
 
 @pytest.fixture
-def device(db, time_machine):
-    time_machine.move_to("2027-03-01T15:00:00Z", tick=False)
+def device(db, clock):
     return AccessPointFactory(name="Service door")
 
 
 @pytest.fixture
-def record_outage(device, time_machine):
+def record_outage(device, clock):
     def record_failed_checks(duration_seconds):
         record_health(device, Health.OFFLINE)
-        time_machine.shift(duration_seconds)
+        clock.shift(duration_seconds)
         record_health(device, Health.OFFLINE)
 
     return record_failed_checks
@@ -74,11 +73,11 @@ def test_second_outage_shares_unresolved_incident(device, record_outage):
     assert Incident.objects.count() == 1
 
 
-def test_outage_after_resolution_raises_new_incident(device, record_outage, time_machine):
+def test_outage_after_resolution_raises_new_incident(device, record_outage, clock):
     record_outage(120)
     record_health(device, Health.ONLINE)
     resolve_incidents()
-    time_machine.shift(1)
+    clock.shift(1)
 
     record_outage(120)
 
@@ -91,8 +90,8 @@ def test_rejected_credentials_raise_incident_immediately(device):
     assert Incident.objects.get().kind == "credentials_rejected"
 
 
-def test_result_is_discarded_after_concurrent_edit(device, time_machine):
-    time_machine.shift(1)
+def test_result_is_discarded_after_concurrent_edit(device, clock):
+    clock.shift(1)
     AccessPoint.objects.get().save()
 
     record_health(device, Health.CREDENTIALS_REJECTED)
