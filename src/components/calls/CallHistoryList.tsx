@@ -7,7 +7,6 @@ import {useSiteToday} from '../../hooks/useClock';
 import {useFeed} from '../../hooks/useFeed';
 import {callLogs} from '../../store/collections/callLogs';
 import {formatInstant} from '../../utils/siteTime';
-import {joinDetails} from '../../utils/text';
 import {EmptyState} from '../common/EmptyState';
 import {RowList} from '../common/RowList';
 import {TintedRow} from '../common/TintedRow';
@@ -27,7 +26,7 @@ function CallRow({call}: {call: CallLog}): ReactElement {
       icon={icon}
       tone={tone}
       title={call.intercomName}
-      detail={joinDetails(outcome, call.doorOpened && t('calls.doorOpened'))}
+      detail={call.doorOpened ? `${outcome}\n${t('calls.doorOpened')}` : outcome}
       time={formatInstant(call.startedAt, today)}
       onPress={() => navigation.navigate('CallDetail', {callId: call.id})}
     />

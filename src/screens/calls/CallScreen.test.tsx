@@ -159,6 +159,18 @@ describe('over the app', () => {
     expect(app.socket.emit.mock.calls).toEqual([['call_decline', {callId: 'second-call'}]]);
   });
 
+  it('names the user who answered the waiting call', async () => {
+    await answerCall(app);
+    const waitingCall = {id: 'second-call', intercomName: 'Garage'};
+    await ringCall(app, buildCallLog(waitingCall));
+
+    await app.socket.receiveEvent('call_answered', buildAnsweredCallLog(waitingCall));
+
+    expect(
+      screen.getByText('Diego Soto answered Garage', {includeHiddenElements: true}),
+    ).toBeOnTheScreen();
+  });
+
   it('confirms an answered test ring', async () => {
     await app.socket.receiveEvent('test_ring', {id: 'test', expiresAt: '2027-03-01T15:00:30.000Z'});
 
