@@ -16,8 +16,8 @@ ANSWER_DELAY = timedelta(seconds=6)
 
 def seed_intercoms(staff_user: StaffUser) -> None:
     """Create two intercoms and their call history. Run it after the doors and cameras exist."""
-    entrance = create_linked_intercom(staff_user.get_site(), "Main entrance")
-    barrier = create_linked_intercom(staff_user.get_site(), "Parking barrier")
+    entrance = create_linked_intercom(staff_user.get_site(), "Main entrance", has_display=True)
+    barrier = create_linked_intercom(staff_user.get_site(), "Parking barrier", has_display=False)
 
     create_answered_call(entrance, staff_user, age=timedelta(minutes=25), door_opened=True)
     create_answered_call(barrier, staff_user, age=timedelta(minutes=70), door_opened=True)
@@ -40,10 +40,11 @@ def seed_intercoms(staff_user: StaffUser) -> None:
     alert.save()
 
 
-def create_linked_intercom(site: Site, name: str) -> Intercom:
+def create_linked_intercom(site: Site, name: str, *, has_display: bool) -> Intercom:
     return create_simulated_intercom(
         site=site,
         name=name,
+        has_display=has_display,
         access_point=AccessPoint.objects.get(site=site, name=name),
         camera=Camera.objects.get(site=site, name=name),
     )
