@@ -1,74 +1,14 @@
-import secrets
 from datetime import timedelta
-from typing import Any, Self
 
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
-from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 
-from lintel.access.models import AccessPoint
 from lintel.accounts.models import StaffUser
-from lintel.alerts.models import SubjectType
-from lintel.cameras.models import Camera
-from lintel.devices.fields import EncryptedTextField
-from lintel.devices.models import TokenDevice
+from lintel.calls.models.intercom import Intercom
 from lintel.sites.models import SiteScopedModel
 
 RING_TIMEOUT = timedelta(seconds=30)
-HEARTBEAT_INTERVAL_SECONDS = 5
-CONNECTION_TIMEOUT = timedelta(seconds=20)
-
-
-def generate_sip_username() -> str:
-    """Return 12 random digits. Many intercoms accept only a numeric user name."""
-    return str(10**11 + secrets.randbelow(9 * 10**11))
-
-
-class Intercom(TokenDevice):
-    class Protocol(models.TextChoices):
-        SIP = "sip", _("SIP")
-        WEBSOCKET = "websocket", _("Lintel WebSocket protocol")
-
-    subject_type = SubjectType.INTERCOM
-
-    protocol = models.CharField(
-        _("connects by"), max_length=16, choices=Protocol, default=Protocol.SIP
-    )
-    access_point = models.ForeignKey(
-        AccessPoint,
-        models.SET_NULL,
-        null=True,
-        blank=True,
-        related_name="+",
-        verbose_name=_("door that it opens"),
-    )
-    camera = models.ForeignKey(
-        Camera,
-        models.SET_NULL,
-        null=True,
-        blank=True,
-        related_name="+",
-        verbose_name=_("camera shown while it rings"),
-    )
-    has_display = models.BooleanField(_("has a screen that shows staff"), default=False)
-    sip_username = models.CharField(
-        _("SIP user name"),
-        max_length=12,
-        unique=True,
-        default=generate_sip_username,
-        editable=False,
-    )
-    sip_ha1 = EncryptedTextField(blank=True, editable=False)
-
-    class Meta:
-        verbose_name = _("intercom")
-        verbose_name_plural = _("intercoms")
-
-    @property
-    def secret_hash(self) -> str:
-        """The hash of the SIP password or token of `protocol`. Empty until one is issued."""
-        return self.sip_ha1 if self.protocol == self.Protocol.SIP else self.token_hash
 
 
 class CallLog(SiteScopedModel):
@@ -138,35 +78,3 @@ class CallLog(SiteScopedModel):
 
     def __str__(self) -> str:
         return self.intercom.name
-
-
-class ConnectionQuerySet(models.QuerySet[Any]):
-    def filter_live(self) -> Self:
-        return self.filter(renewed_at__gt=timezone.now() - CONNECTION_TIMEOUT)
-
-
-class Connection(models.Model):
-    """A lease on an open socket. Its process renews it every HEARTBEAT_INTERVAL_SECONDS."""
-
-    renewed_at = models.DateTimeField(default=timezone.now)
-
-    objects = ConnectionQuerySet.as_manager()
-
-    class Meta:
-        abstract = True
-
-
-class PhoneConnection(Connection):
-    sid = models.CharField(primary_key=True, max_length=32)
-    user = models.ForeignKey(StaffUser, models.CASCADE, related_name="+")
-
-    def __str__(self) -> str:
-        return self.sid
-
-
-class IntercomConnection(Connection):
-    channel_name = models.CharField(primary_key=True, max_length=100)
-    intercom = models.OneToOneField(Intercom, models.CASCADE, related_name="+")
-
-    def __str__(self) -> str:
-        return self.channel_name
