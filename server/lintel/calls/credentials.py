@@ -22,7 +22,7 @@ def issue_intercom_secret(intercom: Intercom) -> str:
     return password
 
 
-def get_sip_intercoms() -> QuerySet[Intercom]:
+def select_sip_intercoms() -> QuerySet[Intercom]:
     """Return the intercoms that can authenticate by SIP."""
     return Intercom.objects.filter(protocol=Intercom.Protocol.SIP, active=True).exclude(sip_ha1="")
 

@@ -1,11 +1,11 @@
-import django_filters
 from django.db.models import QuerySet
+from django_filters import rest_framework as filters
 
 from lintel.calls.models import CallLog
 
 
-class CallLogFilter(django_filters.FilterSet):
-    state = django_filters.ChoiceFilter(choices=CallLog.State.choices, method="filter_state")
+class CallLogFilter(filters.FilterSet):
+    state = filters.ChoiceFilter(choices=CallLog.State.choices, method="filter_state")
 
     def filter_state(self, calls: QuerySet[CallLog], name: str, state: str) -> QuerySet[CallLog]:
         # The condition on ended_at lets PostgreSQL use the partial index of calls in progress.

@@ -61,7 +61,7 @@ class CallNamespace(StaffNamespace):
 
     async def trigger_event(self, event_name: Any, sid: str, *arguments: Any) -> Any:
         """Return the acknowledgement of a client event, or dispatch a lifecycle event."""
-        # The name is no criterion: a client can emit events named "connect" and "disconnect".
+        # `event_name` is not checked: a client can emit events named "connect" and "disconnect".
         if not self.server.manager.is_connected(sid, self.namespace):
             return await super().trigger_event(event_name, sid, *arguments)
         try:

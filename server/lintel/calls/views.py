@@ -1,4 +1,5 @@
 from typing import Any, cast
+from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
 from kombu.exceptions import OperationalError as BrokerError
@@ -47,7 +48,7 @@ class CallLogViewSet(SiteScopedViewSet[CallLog]):
         operation_id="openCallDoor", request=OpenCommandSerializer, responses=OpenResultSerializer
     )
     @action(detail=True, methods=["post"], url_path="open-door")
-    def open_door(self, request: Request, pk: str) -> Response:
+    def open_door(self, request: Request, pk: UUID) -> Response:
         call = self.get_object()
         command = self.validate_request(OpenCommandSerializer)
         event = open_call_door(call, actor=self.user, **command)

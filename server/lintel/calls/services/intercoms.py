@@ -1,4 +1,4 @@
-"""What an intercom does to a call, through its WebSocket or through the SIP bridge."""
+"""The call operations of an intercom, shared by its WebSocket consumer and the SIP bridge."""
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -60,11 +60,9 @@ def renew_connection(connection: IntercomConnection) -> None:
 def renew_lease(connection: IntercomConnection) -> None:
     """Renew `connection` and reload its intercom, or raise ConnectionRevokedError."""
     intercom = lock_intercom(connection.intercom_id)
-    if (
-        not intercom
-        or not intercom.active
-        or intercom.secret_hash != connection.intercom.secret_hash
-    ):
+    if intercom is None or not intercom.active:
+        raise ConnectionRevokedError
+    if intercom.secret_hash != connection.intercom.secret_hash:
         raise ConnectionRevokedError
     if not IntercomConnection.objects.filter(pk=connection.pk).update(renewed_at=timezone.now()):
         raise ConnectionRevokedError

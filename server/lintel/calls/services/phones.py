@@ -1,4 +1,4 @@
-"""What a phone's socket does to a call."""
+"""The call operations of a phone's Socket.IO connection."""
 
 from collections.abc import Collection
 from dataclasses import dataclass

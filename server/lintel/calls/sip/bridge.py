@@ -9,7 +9,7 @@ from channels.db import database_sync_to_async
 from channels.layers import channel_layers
 from django.conf import settings
 
-from lintel.calls.credentials import get_sip_intercoms
+from lintel.calls.credentials import select_sip_intercoms
 from lintel.calls.models import HEARTBEAT_INTERVAL_SECONDS, Intercom
 from lintel.calls.services.intercoms import open_connection
 from lintel.calls.sip.janus import JanusError, JanusHandle, JanusSession, open_janus_session
@@ -107,4 +107,4 @@ async def run_line(line: SipLine) -> None:
 
 @database_sync_to_async
 def list_sip_intercoms() -> list[Intercom]:
-    return list(get_sip_intercoms())
+    return list(select_sip_intercoms())

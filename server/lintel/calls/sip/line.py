@@ -29,7 +29,7 @@ class Dialog:
 
 
 class SipLine:
-    """Its caller awaits one method at a time."""
+    """The SIP state of one intercom. Its methods must not run concurrently."""
 
     def __init__(self, handle: JanusHandle, connection: IntercomConnection) -> None:
         self.handle = handle

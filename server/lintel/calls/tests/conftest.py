@@ -2,7 +2,6 @@ from unittest.mock import patch
 
 import pytest
 from channels.layers import get_channel_layer
-from django.utils import timezone
 
 from lintel.accounts.tests.factories import StaffUserFactory
 from lintel.calls.services import intercoms, phones
@@ -14,12 +13,6 @@ def connect_phone(sid, user):
     phone = phones.Phone(sid, user)
     phones.connect_phone(phone)
     return phone
-
-
-@pytest.fixture
-def clock(time_machine):
-    time_machine.move_to(timezone.now(), tick=False)
-    return time_machine
 
 
 @pytest.fixture

@@ -4,17 +4,12 @@ import pytest
 
 from lintel.access.models import AccessEvent
 from lintel.access.tests.factories import AccessPointFactory
-from lintel.access.tests.fake_controller import Reply, run_fake_controller
+from lintel.access.tests.fake_controller import Reply
 from lintel.calls.models import CallLog, Intercom
 from lintel.calls.services import phones
 from lintel.calls.tests.factories import IntercomFactory
 
-
-@pytest.fixture
-def controller(settings):
-    settings.CONTROLLER_TIMEOUT_SECONDS = 60
-    with run_fake_controller() as controller:
-        yield controller
+pytestmark = pytest.mark.usefixtures("clock")
 
 
 @pytest.fixture

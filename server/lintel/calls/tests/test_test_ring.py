@@ -5,6 +5,12 @@ from kombu.exceptions import OperationalError
 
 from lintel.calls.tasks import send_test_ring
 
+pytestmark = pytest.mark.usefixtures("clock")
+
+
+def request_test_rings(client, request_count):
+    return [client.post("/push/test-ring").status_code for _ in range(request_count)]
+
 
 @pytest.fixture
 def apply_async():
@@ -19,9 +25,7 @@ def test_request_delays_task_by_ten_seconds(staff_client, apply_async):
 
 
 def test_sixth_request_in_one_minute_is_throttled(staff_client, apply_async, clock):
-    status_codes = [staff_client.post("/push/test-ring").status_code for _ in range(6)]
-
-    assert status_codes == [202, 202, 202, 202, 202, 429]
+    assert request_test_rings(staff_client, 6) == [202, 202, 202, 202, 202, 429]
 
 
 def test_broker_outage_is_reported(staff_client, apply_async):

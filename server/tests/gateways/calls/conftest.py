@@ -39,11 +39,11 @@ def sip_password(intercom):
 def restart_janus(network_namespace, exit_stack, tmp_path):
     janus_stack = exit_stack.enter_context(ExitStack())
 
-    def restart():
+    def restart_process():
         janus_stack.close()
         janus_stack.enter_context(run_janus(ENVIRONMENT, tmp_path))
 
-    return restart
+    return restart_process
 
 
 @pytest.fixture

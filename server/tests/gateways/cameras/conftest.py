@@ -48,9 +48,9 @@ def relay(network_namespace, exit_stack):
 def prepare_stream(relay, staff_client):
     """Return a function that creates a camera's relay path and returns its `streamUrl`."""
 
-    def prepare(camera):
+    def create_relay_path(camera):
         reconcile_relay_paths()
         wait_until(lambda: str(camera.id) in list_relay_paths())
         return staff_client.get(f"/cameras/{camera.id}").json()["streamUrl"]
 
-    return prepare
+    return create_relay_path
