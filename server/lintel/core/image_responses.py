@@ -10,7 +10,6 @@ from rest_framework.negotiation import BaseContentNegotiation
 from rest_framework.renderers import BaseRenderer
 from rest_framework.request import Request
 
-CACHE_MAX_AGE_SECONDS = 24 * 60 * 60
 IMAGE_RESPONSES = {(200, "image/jpeg"): OpenApiTypes.BINARY}
 
 
@@ -32,5 +31,4 @@ def build_image_response(image_file: FieldFile) -> HttpResponse:
             content = image_file.read()
     except FileNotFoundError as error:
         raise NotFound from error
-    headers = {"Cache-Control": f"private, max-age={CACHE_MAX_AGE_SECONDS}"}
-    return HttpResponse(content, content_type="image/jpeg", headers=headers)
+    return HttpResponse(content, content_type="image/jpeg")

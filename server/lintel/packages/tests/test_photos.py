@@ -137,3 +137,9 @@ def test_storage_failure_stores_no_photo_url(put_photo, failing_storage, staff_c
 
 def test_absent_photo_is_404(staff_client, package_url):
     assert staff_client.get(f"{package_url}/photo").status_code == 404
+
+
+def test_photo_is_not_cacheable(put_photo, staff_client):
+    photo_url = put_photo(encode_image()).json()["photoUrl"]
+
+    assert staff_client.get(photo_url)["Cache-Control"] == "no-store"
