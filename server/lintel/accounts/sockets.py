@@ -32,6 +32,8 @@ class StaffNamespace(socketio.AsyncNamespace):
     async def on_connect(self, sid: str, environ: dict[str, Any], auth: Any = None) -> None:
         # daphne has no lifespan events, so the first connection starts the tasks.
         self.background_tasks = self.background_tasks or self.start_background_tasks()
+        # The first connection also starts the Redis subscription, and must not miss an event.
+        await self.server.manager.first_attempt_finished.wait()
         # python-socketio replies to the client only for its own ConnectionRefusedError.
         try:
             await self.add_socket(sid, await authenticate_handshake(auth))
