@@ -1,6 +1,5 @@
 from collections.abc import Callable
 from typing import TYPE_CHECKING, Any, TypeVar
-from uuid import UUID
 
 from django.db import IntegrityError
 from django.db.models import QuerySet
@@ -82,8 +81,8 @@ class SiteScopedViewSet(ReadOnlyModelViewSet[Row]):
         Raises IdUnavailableError if a row of another site has that id.
         """
         try:
-            row_id = UUID(str(dict(self.request.data).get(id_field)))
-        except ValueError:
+            row_id = serializers.UUIDField().run_validation(dict(self.request.data).get(id_field))
+        except ValidationError:
             return None
         row = model._default_manager.filter(id=row_id).first()
         if row is not None and row.site_id != self.site.id:
