@@ -55,6 +55,6 @@ def describe_error(error: BaseException) -> str:
     class_name = f"{type(error).__module__}.{type(error).__qualname__}"
     if isinstance(error, psycopg.Error) and error.diag.constraint_name:
         return f"{class_name} ({error.diag.constraint_name})"
-    if isinstance(error, OSError) and error.errno in errno.errorcode:
-        return f"{class_name} ({errno.errorcode[error.errno]})"
+    if isinstance(error, OSError) and isinstance(error.errno, int):
+        return f"{class_name} ({errno.errorcode.get(error.errno, error.errno)})"
     return class_name
