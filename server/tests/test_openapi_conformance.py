@@ -21,7 +21,9 @@ from lintel.access.tests.factories import AccessEventFactory, AccessPointFactory
 from lintel.accounts.tests.factories import PASSWORD, StaffUserFactory
 from lintel.accounts.tokens import issue_refresh_token
 from lintel.alerts.tests.factories import AlertFactory, IncidentFactory
-from lintel.calls.tests.factories import CallLogFactory, IntercomFactory
+from lintel.calls.services.intercoms import connect_intercom, start_call
+from lintel.calls.tests.factories import IntercomFactory
+from lintel.calls.tests.samples import OFFER_SDP
 from lintel.cameras.tests.factories import CameraFactory
 from lintel.packages.photo_storage import store_package_photo
 from lintel.packages.tests.factories import PackageFactory
@@ -73,22 +75,11 @@ def rows_by_path_prefix(controller, site, unit, staff_user):
     access_point = AccessPointFactory(site=site, base_url=controller.url, is_default=True)
     intercom = IntercomFactory(site=site, access_point=access_point)
     package = store_package_photo(PackageFactory(site=site), build_photo_body())
-    active_call = CallLogFactory(
-        site=site,
-        intercom=intercom,
-        state="active",
-        outcome="answered",
-        answered_by=staff_user,
-        answered_at=timezone.now(),
-        expires_at=timezone.now() + timedelta(hours=1),
-        end_reason=None,
-        ended_at=None,
-    )
     return {
         "/access-events": AccessEventFactory(site=site, access_point=access_point),
         "/access-points": access_point,
         "/alerts": AlertFactory(site=site),
-        "/call-logs": active_call,
+        "/call-logs": start_call(connect_intercom(intercom, "channel"), sdp=OFFER_SDP),
         "/cameras": CameraFactory(
             site=site, source_url=controller.url, thumbnail=package.photo.name
         ),

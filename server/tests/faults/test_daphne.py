@@ -1,6 +1,5 @@
 from uuid import uuid4
 
-import httpx
 import pytest
 
 from dev.processes import wait_until
@@ -8,11 +7,11 @@ from tests.faults.clients import list_values, post_until_acknowledged, start_che
 
 
 @pytest.fixture
-def kill_and_restart_server(server, start_server, environment):
+def kill_and_restart_server(server, start_server, environment, phone):
     def kill_and_restart():
         server.process.kill()
         server.process.wait()
-        start_server(port=httpx.URL(server.url).port, environment=environment)
+        phone.base_url = start_server(environment=environment).url
 
     return kill_and_restart
 

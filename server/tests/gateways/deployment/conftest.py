@@ -11,7 +11,6 @@ from django.db import connection
 from dev.processes import (
     STARTUP_TIMEOUT_SECONDS,
     build_database_url,
-    find_free_port,
     is_port_open,
     wait_until,
 )
@@ -23,18 +22,18 @@ from tests.gateways.deployment.release import (
     read_unit_command,
 )
 from tests.support.accounts import issue_access_token
-from tests.support.services import run_process_group
+from tests.support.services import reserve_port, run_process_group
 
 
 class Deployment:
     """A release with production settings, on the test database."""
 
-    def __init__(self, root_directory):
+    def __init__(self, root_directory, https_port, daphne_ports):
         self.root_directory = root_directory
         self.server_directory = root_directory / "server"
         self.log_path = root_directory / "journal.log"
-        self.https_port = find_free_port()
-        self.daphne_ports = [find_free_port(), find_free_port()]
+        self.https_port = https_port
+        self.daphne_ports = daphne_ports
         self.environment = build_required_environment() | {
             "SECRET_KEY": settings.SECRET_KEY,
             "DATABASE_URL": build_database_url(connection.settings_dict["NAME"]),
@@ -64,10 +63,11 @@ class Deployment:
 
 @pytest.fixture(scope="package")
 def deployment(django_db_setup, tmp_path_factory):
-    deployment = Deployment(tmp_path_factory.mktemp("release"))
-    install_release(deployment.server_directory)
-    deployment.run_python("manage.py", "collectstatic", "--no-input").check_returncode()
     with ExitStack() as stack:
+        https_port, *daphne_ports = [stack.enter_context(reserve_port()) for _ in range(3)]
+        deployment = Deployment(tmp_path_factory.mktemp("release"), https_port, daphne_ports)
+        install_release(deployment.server_directory)
+        deployment.run_python("manage.py", "collectstatic", "--no-input").check_returncode()
         for port in deployment.daphne_ports:
             stack.enter_context(deployment.run_unit("lintel-daphne@", port))
         for port in deployment.daphne_ports:

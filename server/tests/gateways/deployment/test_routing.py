@@ -1,9 +1,11 @@
 import httpx
 import pytest
 
-from dev.processes import find_free_port, wait_until
+from dev.processes import wait_until
 from lintel.access.tests.fake_authentication import API_TOKEN
 from lintel.access.tests.fake_controller import Reply
+from tests.support.bodies import build_visit_body
+from tests.support.services import reserve_port
 
 pytestmark = pytest.mark.gateway
 
@@ -94,7 +96,8 @@ def test_token_is_not_logged(https_client, nginx, deployment, target):
 class TestWithoutDaphne:
     @pytest.fixture
     def daphne_ports(self):
-        return [find_free_port(), find_free_port()]
+        with reserve_port() as first_port, reserve_port() as second_port:
+            yield [first_port, second_port]
 
     def test_response_is_json_error(self, https_client):
         response = https_client.post("/visits")
@@ -107,3 +110,13 @@ class TestWithoutDaphne:
         logs = read_logs_after(response, nginx, deployment)
         assert "GET /residents/pass/[token] 503" in logs
         assert "secret-token" not in logs
+
+
+class TestWithOneDaphne:
+    @pytest.fixture
+    def daphne_ports(self, deployment):
+        with reserve_port() as closed_port:
+            yield [closed_port, deployment.daphne_ports[1]]
+
+    def test_write_reaches_remaining_process(self, phone, unit):
+        assert phone.post("/visits", json=build_visit_body(unit)).status_code == 201
