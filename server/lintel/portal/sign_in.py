@@ -25,8 +25,7 @@ def request_sign_in_link(email: str) -> None:
 
     The link is stored for an unknown address too, so that both cases take about the same time.
     """
-    now = timezone.now()
-    SignInLink.objects.filter(expires_at__lte=now).delete()
+    delete_expired_sign_in_links()
     if SignInLink.objects.filter(email=email).count() >= MAX_UNUSED_LINK_COUNT:
         return
 
@@ -34,10 +33,14 @@ def request_sign_in_link(email: str) -> None:
     link = SignInLink.objects.create(
         token_digest=hash_token(token),
         email=email,
-        expires_at=now + timedelta(minutes=LINK_LIFETIME_MINUTES),
+        expires_at=timezone.now() + timedelta(minutes=LINK_LIFETIME_MINUTES),
     )
     if residents := list_residents(email):
         enqueue_mail(build_sign_in_mail(link, token, residents[0].site))
+
+
+def delete_expired_sign_in_links() -> None:
+    SignInLink.objects.filter(expires_at__lte=timezone.now()).delete()
 
 
 def build_sign_in_mail(link: SignInLink, token: str, site: Site) -> PendingMail:

@@ -11,6 +11,7 @@ from lintel.alerts.tests.factories import AlertFactory, IncidentFactory
 from lintel.cameras.tests.factories import CameraFactory
 from lintel.console.tasks import apply_retention
 from lintel.packages.tests.factories import PackageFactory
+from lintel.portal.models import SignInLink
 from lintel.shifts.tests.factories import ShiftNoteFactory
 from lintel.visits.tests.factories import RecurringAuthorizationFactory, VisitFactory
 
@@ -146,3 +147,9 @@ def test_expired_camera_thumbnail_is_deleted():
     apply_retention()
 
     assert not default_storage.exists("frame.jpg")
+
+
+def test_expired_sign_in_link_is_deleted():
+    link = SignInLink.objects.create(email="elena@example.com", expires_at=EXPIRED_TIME)
+
+    assert reload_after_retention(link) is None
