@@ -1,23 +1,20 @@
 """Erases personal data that is older than a site's retention period. Times and counts remain."""
 
-import logging
 from datetime import datetime, timedelta
 from itertools import islice
 from typing import Any
 
 from django.contrib.admin.models import LogEntry
-from django.core.files.storage import default_storage
 from django.db.models import QuerySet
 from django.utils import timezone
 
 from lintel.alerts.models import Alert, Incident, SubjectType
 from lintel.cameras.models import Camera
+from lintel.core.files import delete_stored_file
 from lintel.packages.models import Package
 from lintel.shifts.models import ShiftNote
 from lintel.sites.models import Site
 from lintel.visits.models import DenyListMatch, RecurringAuthorization, Visit
-
-logger = logging.getLogger(__name__)
 
 BATCH_SIZE = 1000
 
@@ -90,9 +87,5 @@ def delete_files(rows: QuerySet[Any], field_name: str) -> None:
     """Delete each row's file. A row whose deletion fails keeps its file name for the next run."""
     empty_value = {field_name: ""}
     for row_id, file_name in rows.exclude(**empty_value).values_list("id", field_name).iterator():
-        try:
-            default_storage.delete(file_name)
-        except OSError:
-            logger.exception("Deleting %s failed.", file_name)
-        else:
+        if delete_stored_file(file_name):
             rows.filter(id=row_id).update(**empty_value)

@@ -7,6 +7,7 @@ from PIL import Image, ImageOps
 from rest_framework import status
 
 from lintel.core.errors import ApiError
+from lintel.core.jpeg import encode_jpeg
 
 ACCEPTED_FORMATS = ["JPEG", "PNG"]
 MAX_UPLOAD_BYTES = 15 * 1024 * 1024
@@ -14,7 +15,6 @@ MAX_PIXEL_COUNT = 25_000_000
 # At most half the height of a 12-megapixel JPEG, which Pillow then decodes at half scale.
 PHOTO_SIZE = (1440, 1440)
 THUMBNAIL_SIZE = (256, 256)
-JPEG_QUALITY = 82
 
 
 class InvalidImageError(ApiError):
@@ -57,9 +57,3 @@ def decode_photo(upload: bytes) -> Image.Image:
     # The JPEG encoder copies some metadata, such as the comment, from `info`.
     photo.info.clear()
     return photo
-
-
-def encode_jpeg(image: Image.Image) -> bytes:
-    output = BytesIO()
-    image.save(output, "JPEG", quality=JPEG_QUALITY)
-    return output.getvalue()

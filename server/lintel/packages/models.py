@@ -6,6 +6,7 @@ from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 
 from lintel.accounts.models import StaffUser
+from lintel.core.lengths import MAX_NAME_LENGTH
 from lintel.sites.models import SiteScopedModel
 from lintel.units.models import Unit
 
@@ -34,7 +35,7 @@ class Package(SiteScopedModel):
     created_at = models.DateTimeField(_("reached the server"), auto_now_add=True)
 
     delivered_at = models.DateTimeField(_("handed over"), null=True)
-    received_by = models.CharField(_("collected by"), max_length=120, blank=True)
+    received_by = models.CharField(_("collected by"), max_length=MAX_NAME_LENGTH, blank=True)
     delivered_by = models.ForeignKey(
         StaffUser, models.PROTECT, null=True, related_name="+", verbose_name=_("handed over by")
     )

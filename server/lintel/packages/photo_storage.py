@@ -7,6 +7,7 @@ from django.db import transaction
 from rest_framework import status
 
 from lintel.core.errors import ApiError
+from lintel.core.files import delete_stored_file
 from lintel.packages.images import process_upload
 from lintel.packages.models import Package
 from lintel.packages.services import lock_package, publish_package
@@ -59,7 +60,4 @@ def write_file(file_name: str, content: bytes) -> None:
 
 def delete_files(file_names: list[str]) -> None:
     for file_name in file_names:
-        try:
-            default_storage.delete(file_name)
-        except OSError:
-            logger.exception("Deleting %s failed.", file_name)
+        delete_stored_file(file_name)

@@ -3,9 +3,9 @@ from collections import Counter
 from django.db.models import QuerySet
 
 from lintel.core.search import (
-    TRIGRAM_LENGTH,
     build_indexed_filter,
     build_substring_filter,
+    has_trigram,
     split_search_words,
 )
 from lintel.packages.models import Package
@@ -31,7 +31,7 @@ def search_packages(packages: QuerySet[Package], site: Site, search: str) -> Que
     if unit is not None:
         return packages.filter(unit=unit)
     words = split_search_words(search)
-    if len("".join(words)) >= TRIGRAM_LENGTH:
+    if has_trigram(words):
         return search_history(packages, words)
     return packages.filter(build_substring_filter(words), state=Package.State.RECEIVED)
 

@@ -6,6 +6,7 @@ from rest_framework import serializers
 
 from lintel.accounts.serializers import QueuedWriteSerializer
 from lintel.core.fields import OccurredAtField, OptionalTextField
+from lintel.core.lengths import MAX_NAME_LENGTH
 from lintel.packages.models import Package
 from lintel.sites.fields import SiteRelatedField
 from lintel.units.models import Unit
@@ -70,7 +71,7 @@ class NewPackageSerializer(QueuedWriteSerializer):
 
 
 class HandOverSerializer(QueuedWriteSerializer):
-    received_by = serializers.CharField(max_length=120)
+    received_by = serializers.CharField(max_length=MAX_NAME_LENGTH)
     delivered_at = OccurredAtField()
 
 

@@ -6,6 +6,12 @@ from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 from django.utils.translation import ngettext
 
+from lintel.core.lengths import (
+    MAX_EMAIL_LENGTH,
+    MAX_NAME_LENGTH,
+    MAX_REASON_LENGTH,
+    MAX_TYPED_PLATE_LENGTH,
+)
 from lintel.units.models import Resident
 from lintel.visits.models import ParkingIssue, Visit
 from lintel.visits.plates import MAX_PLATE_LENGTH, MIN_PLATE_LENGTH, is_valid_plate
@@ -17,7 +23,7 @@ MAX_START_OFFSET = timedelta(days=90)
 class SignInForm(forms.Form):
     email = forms.EmailField(
         label=_("Email"),
-        max_length=254,
+        max_length=MAX_EMAIL_LENGTH,
         widget=forms.EmailInput({"autocomplete": "email", "enterkeyhint": "send"}),
     )
 
@@ -37,11 +43,11 @@ class InvitationForm(forms.Form):
 
     visitor_name = forms.CharField(
         label=_("Visitor's name"),
-        max_length=120,
+        max_length=MAX_NAME_LENGTH,
         widget=forms.TextInput({"autocapitalize": "words"}),
     )
     reason = forms.CharField(
-        label=_("Note for the desk (optional)"), max_length=200, required=False
+        label=_("Note for the desk (optional)"), max_length=MAX_REASON_LENGTH, required=False
     )
     start_at = forms.DateTimeField(
         label=_("Arrives"),
@@ -54,7 +60,7 @@ class InvitationForm(forms.Form):
     needs_parking = forms.BooleanField(label=_("Needs parking"), required=False)
     plate = forms.CharField(
         label=_("Licence plate"),
-        max_length=20,
+        max_length=MAX_TYPED_PLATE_LENGTH,
         required=False,
         widget=forms.TextInput({"autocapitalize": "characters", "spellcheck": "false"}),
     )

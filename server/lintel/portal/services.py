@@ -1,5 +1,6 @@
 from django.db import transaction
 
+from lintel.core.locks import lock_row
 from lintel.portal.queries import select_invitations
 from lintel.units.models import Resident, Unit
 from lintel.visits.models import Visit
@@ -13,7 +14,7 @@ def create_invitation(visit: Visit, *, accepted_parking_issue: str | None) -> Vi
     Raises ParkingConflictError, and then stores nothing.
     """
     # The lock makes the second of two concurrent submissions see the first.
-    Unit.objects.select_for_update(no_key=True).values("id").get(id=visit.unit_id)
+    lock_row(Unit, id=visit.unit_id)
     duplicates = select_invitations().filter(
         unit_id=visit.unit_id,
         state=Visit.State.EXPECTED,
@@ -28,6 +29,6 @@ def create_invitation(visit: Visit, *, accepted_parking_issue: str | None) -> Vi
 
 def set_mail_subscription(resident: Resident, *, receives_mail: bool) -> None:
     """Update each resident of the unit with this address, because they share each message."""
-    household = Resident.objects.filter(unit_id=resident.unit_id, email__iexact=resident.email)
-    household.update(receives_mail=receives_mail)
+    recipients = Resident.objects.filter(unit_id=resident.unit_id, email__iexact=resident.email)
+    recipients.update(receives_mail=receives_mail)
     resident.receives_mail = receives_mail

@@ -1,6 +1,5 @@
 """Single-use sign-in links. A link proves access to an address, not to a particular unit."""
 
-import hashlib
 import secrets
 from datetime import timedelta
 
@@ -11,12 +10,14 @@ from django.utils import timezone
 
 from lintel.core.mail import enqueue_mail
 from lintel.core.models import PendingMail
+from lintel.core.tokens import hash_token
 from lintel.portal.models import SignInLink
 from lintel.portal.queries import list_residents
 from lintel.sites.models import Site
 
 LINK_LIFETIME_MINUTES = 30
 MAX_UNUSED_LINK_COUNT = 3
+TOKEN_BYTES = 32
 
 
 @transaction.atomic
@@ -29,7 +30,7 @@ def request_sign_in_link(email: str) -> None:
     if SignInLink.objects.filter(email=email).count() >= MAX_UNUSED_LINK_COUNT:
         return
 
-    token = secrets.token_urlsafe(32)
+    token = secrets.token_urlsafe(TOKEN_BYTES)
     link = SignInLink.objects.create(
         token_digest=hash_token(token),
         email=email,
@@ -66,7 +67,3 @@ def consume_sign_in_link(link: SignInLink) -> bool:
     """Delete `link`. Return False if a concurrent request deleted it first."""
     row_count, _ = link.delete()
     return row_count == 1
-
-
-def hash_token(token: str) -> str:
-    return hashlib.sha256(token.encode()).hexdigest()

@@ -4,6 +4,7 @@ from datetime import datetime
 from typing import Any
 
 from django.conf import settings
+from django.urls import reverse
 from django.utils import translation
 from django.utils.formats import date_format
 
@@ -42,7 +43,7 @@ def notify_residents(site: Site, unit: Unit, template_name: str, context: dict[s
         **context,
         "site_name": site.name,
         "unit_label": unit.label,
-        "action_url": f"{settings.PUBLIC_URL}/residents/units/{unit.id}/",
+        "action_url": settings.PUBLIC_URL + reverse("portal-unit", args=[unit.id]),
     }
     mails = [
         PendingMail(
@@ -63,4 +64,4 @@ def format_site_time(site: Site, instant: datetime) -> str:
 
 def build_unsubscribe_url(resident: Resident) -> str:
     token = sign_id(resident.id, purpose=UNSUBSCRIBE_PURPOSE)
-    return f"{settings.PUBLIC_URL}/residents/unsubscribe/{token}/"
+    return settings.PUBLIC_URL + reverse("portal-unsubscribe", args=[token])

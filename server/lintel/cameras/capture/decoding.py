@@ -2,7 +2,6 @@
 
 import hashlib
 import time
-from io import BytesIO
 
 import av
 import httpx
@@ -13,10 +12,10 @@ from lintel.cameras.failures import CameraError, CameraFailure
 from lintel.cameras.frames import CapturedFrame
 from lintel.cameras.models import Camera
 from lintel.cameras.sources import build_checked_source_url
+from lintel.core.jpeg import encode_jpeg
 
 CAPTURE_TIMEOUT_SECONDS = 10
 MAX_FRAME_PIXELS = 8192 * 4320
-JPEG_QUALITY = 80
 
 RTSP_OPTIONS = {
     "rtsp_transport": "tcp",
@@ -39,7 +38,9 @@ def capture_frame(camera: Camera, *, max_size: tuple[int, int]) -> CapturedFrame
         # `from None`: the text of `error` can include the URL and its password.
         raise CameraError(classify_error(error)) from None
 
-    jpeg_bytes = encode_jpeg(frame, max_size)
+    image = frame.to_image()
+    image.thumbnail(max_size)
+    jpeg_bytes = encode_jpeg(image)
     checksum = hashlib.sha256(f"{frame.pts}".encode() + jpeg_bytes).hexdigest()
     return CapturedFrame(jpeg_bytes, "" if is_rtsp else checksum)
 
@@ -67,11 +68,3 @@ def decode_first_frame(container: av.container.InputContainer, deadline: float) 
         if time.monotonic() > deadline:
             break
     raise CameraError(CameraFailure.NO_VIDEO)
-
-
-def encode_jpeg(frame: av.VideoFrame, max_size: tuple[int, int]) -> bytes:
-    image = frame.to_image()
-    image.thumbnail(max_size)
-    output = BytesIO()
-    image.save(output, "JPEG", quality=JPEG_QUALITY)
-    return output.getvalue()
