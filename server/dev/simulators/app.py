@@ -1,8 +1,9 @@
 from aiohttp import web
 
-from dev.simulators import inbox, site_fixtures
+from dev.simulators import site_fixtures
 from dev.simulators.cameras import app as cameras
 from dev.simulators.controllers import app as controllers
+from dev.simulators.inbox import app as inbox
 from dev.simulators.intercoms import app as intercoms
 
 

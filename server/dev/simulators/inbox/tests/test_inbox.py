@@ -1,7 +1,7 @@
 import pytest
 from aiohttp import test_utils
 
-from dev.simulators.inbox import create_app
+from dev.simulators.inbox.app import create_app
 from lintel.core.mail_rendering import render_mail
 from lintel.core.tests.factories import PendingMailFactory
 
