@@ -8,10 +8,10 @@ from lintel.packages.services import AlreadyHandedOverError, HandOver, hand_over
 
 @pytest.fixture
 def post_hand_over(staff_client, package_url):
-    def post(**fields):
+    def post_with_defaults(**fields):
         return staff_client.post(f"{package_url}/hand-over", {"receivedBy": "Inés Kim"} | fields)
 
-    return post
+    return post_with_defaults
 
 
 def test_hand_over_delivers_package(post_hand_over):

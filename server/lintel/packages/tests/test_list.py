@@ -6,11 +6,11 @@ from lintel.units.tests.factories import ResidentFactory, UnitFactory
 
 @pytest.fixture
 def list_descriptions(staff_client):
-    def get(**parameters):
+    def fetch_descriptions(**parameters):
         packages = staff_client.get("/packages", parameters).json()["results"]
         return [package["description"] for package in packages]
 
-    return get
+    return fetch_descriptions
 
 
 @pytest.fixture

@@ -28,10 +28,10 @@ def put_photo(staff_client, package_url):
 
 @pytest.fixture
 def fetch_image(staff_client):
-    def fetch(path):
+    def fetch_and_decode_image(path):
         return Image.open(BytesIO(staff_client.get(path, headers={"Accept": "image/*"}).content))
 
-    return fetch
+    return fetch_and_decode_image
 
 
 @pytest.fixture

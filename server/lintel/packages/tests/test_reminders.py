@@ -18,12 +18,12 @@ def send_reminders(site, unit, mailoutbox):
     """Return a function that runs both tasks and returns the subject of every sent message."""
     ResidentFactory(site=site, unit=unit)
 
-    def send():
+    def run_tasks():
         send_package_reminders()
         send_pending_mail()
         return [message.subject for message in mailoutbox]
 
-    return send
+    return run_tasks
 
 
 def test_reminder_is_sent_once(create_package, send_reminders):

@@ -7,9 +7,8 @@ from lintel.visits.tests.factories import VisitFactory
 
 
 @pytest.fixture(autouse=True)
-def freeze_time(time_machine):
-    """12:00 in the site's time zone, America/Santiago."""
-    time_machine.move_to("2027-03-01T15:00:00Z", tick=False)
+def freeze_time(clock):
+    """Every test of this app runs at the time of `clock`, 2027-03-01T15:00:00Z."""
 
 
 @pytest.fixture
@@ -39,7 +38,7 @@ def invitation(site, unit):
 
 @pytest.fixture
 def post_invitation(resident_client, unit_url):
-    def post(**fields):
+    def post_with_defaults(**fields):
         defaults = {
             "visitor_name": "Hannah Weber",
             "start_at": "2027-03-01T18:00",
@@ -47,4 +46,4 @@ def post_invitation(resident_client, unit_url):
         }
         return resident_client.post(f"{unit_url}invitations/new/", defaults | fields, follow=True)
 
-    return post
+    return post_with_defaults

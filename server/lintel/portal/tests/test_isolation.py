@@ -34,9 +34,8 @@ def other_unit_invitation(site):
 
 @pytest.mark.parametrize(("method", "path"), UNIT_OPERATIONS)
 def test_other_unit_is_not_found(resident_client, other_unit_invitation, method, path):
-    url = (
-        f"/residents/units/{other_unit_invitation.unit_id}/{path.format(other_unit_invitation.id)}"
-    )
+    other_unit_url = f"/residents/units/{other_unit_invitation.unit_id}/"
+    url = other_unit_url + path.format(other_unit_invitation.id)
 
     assert resident_client.generic(method, url).status_code == 404
 
@@ -52,9 +51,9 @@ def test_invitation_of_other_unit_is_not_found(
 
 @pytest.mark.parametrize(("method", "path"), UNIT_OPERATIONS)
 def test_unit_requires_session(client, unit_url, invitation, method, path):
-    assert (
-        client.generic(method, unit_url + path.format(invitation.id)).url == "/residents/sign-in/"
-    )
+    url = unit_url + path.format(invitation.id)
+
+    assert client.generic(method, url).url == "/residents/sign-in/"
 
 
 def test_unit_page_lists_only_own_invitations(
