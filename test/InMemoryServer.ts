@@ -18,6 +18,10 @@ export function buildErrorReply(status: number, code: string, extraFields: objec
   return {status, body: {code, detail: code, ...extraFields}};
 }
 
+export function buildDelayedReply(reply: Reply, delayMs: number) {
+  return () => new Promise<Reply>(resolve => setTimeout(() => resolve(reply), delayMs));
+}
+
 /** An axios adapter that serves `rowsByResource` and scripted replies. It has no business rules. */
 export class InMemoryServer {
   isReachable = true;
@@ -29,6 +33,10 @@ export class InMemoryServer {
   /** `route` may hold `:id` in place of the row id. */
   setReply(route: string, reply: Reply | Handler) {
     this.handlersByRoute.set(route, typeof reply === 'function' ? reply : () => reply);
+  }
+
+  clearRequests() {
+    this.requests.length = 0;
   }
 
   listBodies(route: string) {

@@ -1,11 +1,10 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback} from 'react';
+import {useCallback, useEffect} from 'react';
 
 import {listApi} from '../api/listApi';
-import {POLL_INTERVAL_MS} from '../constants/timing';
 import type {Collection} from '../store/collections/createCollection';
 import {useAppDispatch} from '../store/hooks';
 import type {ListStatus} from '../types/listStatus';
+import {usePollingInterval} from './usePollingInterval';
 
 const {getCollection} = listApi.endpoints;
 
@@ -20,11 +19,14 @@ export function useCollectionStatus({query}: Collection): ListStatus {
     [dispatch, query],
   );
 
-  useFocusEffect(
-    useCallback(() => {
-      const timer = setInterval(refetch, POLL_INTERVAL_MS);
-      return () => clearInterval(timer);
-    }, [refetch]),
-  );
+  const pollingIntervalMs = usePollingInterval();
+  useEffect(() => {
+    if (pollingIntervalMs === 0) {
+      return;
+    }
+    const timer = setInterval(refetch, pollingIntervalMs);
+    return () => clearInterval(timer);
+  }, [pollingIntervalMs, refetch]);
+
   return {hasData, error, refetch};
 }

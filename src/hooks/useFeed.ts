@@ -1,17 +1,16 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useMemo} from 'react';
 
 import {listApi, type ListQuery, type ListRow} from '../api/listApi';
-import {POLL_INTERVAL_MS} from '../constants/timing';
 import type {ListStatus} from '../types/listStatus';
 import {indexById} from '../utils/objects';
+import {usePollingInterval} from './usePollingInterval';
 
 /** Loads a list page by page, and polls it while the screen is focused. */
 export function useFeed<Row extends ListRow>(
   query: ListQuery,
   {skip = false}: {skip?: boolean} = {},
 ): {rows: Row[]; status: ListStatus} {
-  const pollingInterval = useIsFocused() ? POLL_INTERVAL_MS : 0;
+  const pollingInterval = usePollingInterval();
   const {currentData, error, refetch, hasNextPage, fetchNextPage} = listApi.useGetFeedInfiniteQuery(
     query,
     {skip, pollingInterval, refetchOnMountOrArgChange: true},

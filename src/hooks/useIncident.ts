@@ -1,8 +1,8 @@
 import {useGetIncidentQuery, type Incident} from '../api/generated';
 import {isStaleRow} from '../api/listApi';
-import {POLL_INTERVAL_MS} from '../constants/timing';
 import {unresolvedIncidents} from '../store/collections/incidents';
 import {useAppSelector} from '../store/hooks';
+import {usePollingInterval} from './usePollingInterval';
 
 interface IncidentResult {
   incident?: Incident;
@@ -15,7 +15,7 @@ export function useIncident(id: string): IncidentResult {
   const storedIncident = useAppSelector(state => unresolvedIncidents.selectRowsById(state)[id]);
   const {currentData, error, refetch} = useGetIncidentQuery(
     {id},
-    {refetchOnMountOrArgChange: true, pollingInterval: POLL_INTERVAL_MS},
+    {refetchOnMountOrArgChange: true, pollingInterval: usePollingInterval()},
   );
   const isFetchCurrent = currentData !== undefined && !isStaleRow(currentData, storedIncident);
   return {incident: isFetchCurrent ? currentData : storedIncident, error, refetch};

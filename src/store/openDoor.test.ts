@@ -1,5 +1,5 @@
 import {NOW} from '../../test/factories';
-import {buildErrorReply, type Reply} from '../../test/InMemoryServer';
+import {buildDelayedReply, buildErrorReply, type Reply} from '../../test/InMemoryServer';
 import {
   advanceTime,
   disconnectServer,
@@ -14,10 +14,6 @@ const DOOR = {id: 'door', name: 'Main entrance'};
 const OPEN_ROUTE = 'POST /access-points/door/open';
 const FAILURE_ROUTE = 'POST /access-points/door/open-failures';
 const OK_REPLY = {body: {result: 'ok'}};
-
-function buildDelayedReply(reply: Reply, delayMs: number) {
-  return () => new Promise<Reply>(resolve => setTimeout(() => resolve(reply), delayMs));
-}
 
 async function startWithOpenReply(reply: Reply | (() => Promise<Reply>)) {
   const app = await startStore();
