@@ -11,6 +11,9 @@ interface VisitResult {
 /** Returns the cached visit with pending writes applied, or fetches one from history. */
 export function useVisit(id: string): VisitResult {
   const cachedVisit = useAppSelector(state => selectVisitsById(state)[id]);
-  const {currentData, error, refetch} = useGetVisitQuery({id}, {skip: cachedVisit !== undefined});
+  const {currentData, error, refetch} = useGetVisitQuery(
+    {id},
+    {skip: cachedVisit !== undefined, refetchOnMountOrArgChange: true},
+  );
   return {visit: cachedVisit ?? currentData, error, refetch};
 }
