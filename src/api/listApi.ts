@@ -19,7 +19,7 @@ export interface Page<Row = ListRow> {
   next: string | null;
 }
 
-type RowsById = Record<string, ListRow>;
+export type RowsById = Record<string, ListRow>;
 type ApiState = {[api.reducerPath]: ReturnType<typeof api.reducer>};
 
 /** True if `row` is older than `cachedRow`: responses and socket events can arrive out of order. */

@@ -26,8 +26,15 @@ export function createCollection<Row extends ListRow>(query: ListQuery): Collect
     query,
     selectRowsById,
     selectRows: createSelector([selectRowsById], rowsById => Object.values(rowsById)),
-    upsertRow: row => dispatch => {
-      dispatch(listApi.util.updateQueryData('getCollection', query, rows => upsertRow(rows, row)));
+    upsertRow: row => async (dispatch, getState) => {
+      const updateCache = listApi.util.updateQueryData('getCollection', query, rows =>
+        upsertRow(rows, row),
+      );
+      if (selectCacheEntry(getState()).data === undefined) {
+        // There are no rows to update before the first response, which can predate `row`.
+        await dispatch(listApi.util.getRunningQueryThunk('getCollection', query));
+      }
+      dispatch(updateCache);
     },
   };
 }

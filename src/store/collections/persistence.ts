@@ -1,5 +1,5 @@
-import {listApi} from '../../api/listApi';
-import {listStorageKeys, storage} from '../storage';
+import {listApi, type RowsById} from '../../api/listApi';
+import {listStorageKeys, loadCachedValue, storage} from '../storage';
 import type {SiteContext} from '../types';
 import type {Collection} from './createCollection';
 
@@ -30,13 +30,11 @@ export async function persistCollection(
     },
   });
 
-  // An unreadable copy must not prevent the fetch that replaces it.
-  const storedJson = await storage.getItem(key).catch(() => null);
+  const value = await loadCachedValue<RowsById>(key);
   if (signal.aborted) {
     return;
   }
-  if (storedJson !== null) {
-    const value = JSON.parse(storedJson);
+  if (value !== null) {
     dispatch(listApi.util.upsertQueryEntries([{endpointName: 'getCollection', arg: query, value}]));
   }
   const subscription = dispatch(getCollection.initiate(query, {forceRefetch: true}));

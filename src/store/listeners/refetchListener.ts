@@ -1,7 +1,11 @@
 import {addTagTypes, api} from '../../api/generated';
+import {MINUTE_MS} from '../../constants/timing';
 import {onAppStateChange} from '../../utils/appState';
 import {selectConnectionStatus} from '../slices/connectionSlice';
 import type {SiteContext} from '../types';
+
+/** Units and other console data have no socket event. A refetch also evicts outdated rows. */
+const REFETCH_INTERVAL_MS = 10 * MINUTE_MS;
 
 /** Refetches the subscribed queries and the profile whenever socket events may have been missed. */
 export function startRefetchListener({
@@ -36,4 +40,7 @@ export function startRefetchListener({
       refetchAll();
     }
   });
+
+  const refetchTimer = setInterval(refetchAll, REFETCH_INTERVAL_MS);
+  signal.addEventListener('abort', () => clearInterval(refetchTimer));
 }
