@@ -53,7 +53,7 @@ export function buildPayload(notification: LocalNotification): Notification {
     case 'alert':
       return {...text, ...buildAlertOptions(notification)};
     case 'warning':
-      return text;
+      return {...text, android: buildAndroidOptions('incidents')};
   }
 }
 

@@ -1,17 +1,11 @@
 import {setAppState} from '../../../test/appState';
+import {answerCall} from '../../../test/calls';
 import {buildAlert} from '../../../test/factories/alerts';
 import {buildCallLog} from '../../../test/factories/calls';
 import {createFakeServices} from '../../../test/fakes';
-import {flushUpdates, reconnectServer, startStore, type TestApp} from '../../../test/startStore';
-import {signOut} from '../sessionThunks';
-import {callAnswered, callHungUp} from '../slices/callSlice';
-
-async function answerCall({socket, store}: TestApp) {
-  socket.emitWithAck.mockResolvedValue({error: null});
-  await socket.receiveEvent('call_ringing', buildCallLog());
-  store.dispatch(callAnswered('call'));
-  await flushUpdates();
-}
+import {reconnectServer, startStore} from '../../../test/startStore';
+import {endSession, signIn, signOut} from '../sessionThunks';
+import {callHungUp} from '../slices/callSlice';
 
 it('saves the push token once', async () => {
   const app = await startStore();
@@ -40,6 +34,28 @@ it('cancels notifications at sign-out', async () => {
   await socket.receiveEvent('alert', buildAlert({isAudible: true}));
 
   await store.dispatch(signOut());
+
+  expect(services.pushService.listNotifications()).toEqual([]);
+});
+
+it('warns when the session is revoked in the background', async () => {
+  const {services, store} = await startStore();
+  await setAppState('background');
+
+  await store.dispatch(endSession({isExpired: true}));
+
+  expect(services.pushService.listNotifications()).toMatchObject([
+    {title: 'This phone will not ring', body: 'Your session has ended. Sign in again.'},
+  ]);
+});
+
+it('cancels the warning about a revoked session at the next sign-in', async () => {
+  const {services, store} = await startStore();
+  await setAppState('background');
+  await store.dispatch(endSession({isExpired: true}));
+  await setAppState('active');
+
+  await store.dispatch(signIn({email: 'camila@example.com', password: 'password'}));
 
   expect(services.pushService.listNotifications()).toEqual([]);
 });

@@ -4,6 +4,7 @@ import {receiveCall} from '../calls/ringingThunks';
 import {startAlertNotifications} from '../notifications/alertNotifications';
 import {startBackgroundWarning, startDeliveryRenewal} from '../notifications/backgroundDelivery';
 import {startCallNotification} from '../notifications/callNotification';
+import {startSessionWarning} from '../notifications/sessionWarning';
 import type {SiteContext} from '../types';
 
 export function startPushListener(context: SiteContext): void {
@@ -32,6 +33,8 @@ export function startPushListener(context: SiteContext): void {
     unsubscribe();
     pushService.unregister();
   });
+  // Its abort listener must run after unregister(), which cancels every notification.
+  startSessionWarning(context);
 }
 
 /** Saves the token once the server is reachable. The server clears it at sign-out. */
