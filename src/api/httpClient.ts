@@ -1,7 +1,7 @@
 import axios, {type AxiosRequestConfig} from 'axios';
 
 import {REQUEST_TIMEOUT_MS} from '../constants/timing';
-import {isConnectionError, toApiError, type ApiResult} from './errors';
+import {SESSION_REPLACED_ERROR, toApiError, type ApiResult} from './errors';
 import type {AccessToken, RefreshTokenRequest} from './generated';
 
 /** The range that contains the server's clock minus the phone's. */
@@ -31,20 +31,23 @@ export interface HttpClientCallbacks {
 export class HttpClient {
   /** Concurrent requests await the same promise, so only one refresh runs at a time. */
   private accessToken: Promise<ApiResult<AccessToken>> | null = null;
+  private sessionNumber = 0;
+  /** When the latest request that succeeded was sent. */
+  private lastSuccessSentAtMs = 0;
 
   constructor(private readonly callbacks: HttpClientCallbacks) {}
 
   /** Sends `request` with the access token, refreshing it once after a 401. */
   async sendAuthenticated<Data>(request: ApiRequest): Promise<ApiResult<Data>> {
     const accessToken = this.getAccessToken();
-    const result = await this.sendWithToken<Data>(request, await accessToken);
+    const result = await this.sendWithToken<Data>(request, accessToken);
     if (result.error?.status !== 401 || (await accessToken).error) {
       return result;
     }
     if (this.accessToken === accessToken) {
       this.discardAccessToken();
     }
-    return this.sendWithToken(request, await this.getAccessToken());
+    return this.sendWithToken(request, this.getAccessToken());
   }
 
   async sendAnonymous<Data>({body, ...config}: ApiRequest): Promise<ApiResult<Data>> {
@@ -56,14 +59,19 @@ export class HttpClient {
         baseURL: this.callbacks.getServerUrl(),
         data: body,
       });
+      this.lastSuccessSentAtMs = sentAtMs;
       this.callbacks.onReachabilityMeasured(true);
       this.measureClockOffset(response.headers['x-server-time'], sentAtMs);
       return {data: response.data};
     } catch (cause) {
       const error = toApiError(cause);
       // An upload has its own timeout, which a slow link exceeds while the server is reachable.
-      const isUploadTimeout = error.code === 'timeout' && config.timeout !== undefined;
-      if (isConnectionError(error) && !isUploadTimeout) {
+      const isUpload = config.timeout !== undefined;
+      const hasRecovered = this.lastSuccessSentAtMs > sentAtMs;
+      if (
+        error.code === 'unreachable' ||
+        (error.code === 'timeout' && !isUpload && !hasRecovered)
+      ) {
         this.callbacks.onReachabilityMeasured(false);
       }
       return {error};
@@ -87,7 +95,9 @@ export class HttpClient {
     return this.accessToken;
   }
 
-  setAccessToken(token: string): void {
+  /** Sets the access token, and makes the requests of the previous session fail. */
+  startSession(token: string): void {
+    this.sessionNumber += 1;
     this.accessToken = Promise.resolve({data: {token}});
   }
 
@@ -111,13 +121,16 @@ export class HttpClient {
 
   private async sendWithToken<Data>(
     request: ApiRequest,
-    {data, error}: ApiResult<AccessToken>,
+    accessToken: Promise<ApiResult<AccessToken>>,
   ): Promise<ApiResult<Data>> {
-    if (error) {
-      return {error};
+    const {sessionNumber} = this;
+    const {data, error} = await accessToken;
+    if (error || sessionNumber !== this.sessionNumber) {
+      return {error: error ?? SESSION_REPLACED_ERROR};
     }
     const headers = {...request.headers, Authorization: `Bearer ${data.token}`};
-    return this.sendAnonymous({...request, headers});
+    const result = await this.sendAnonymous<Data>({...request, headers});
+    return sessionNumber === this.sessionNumber ? result : {error: SESSION_REPLACED_ERROR};
   }
 
   private measureClockOffset(serverTime: unknown, sentAtMs: number): void {

@@ -58,6 +58,16 @@ it('reconnects after the server closes the socket', async () => {
   expect(socket.connected).toBe(true);
 });
 
+it('reconnects after a restart during the backoff delay', async () => {
+  socket.io.reconnectionDelay(3_600_000).reconnectionDelayMax(3_600_000);
+  socket.io.engine.close();
+
+  socket.disconnect().connect();
+  await waitForEvent('connect');
+
+  expect(socket.connected).toBe(true);
+});
+
 it('stops reconnecting when the signal aborts', () => {
   controller.abort();
 

@@ -20,7 +20,14 @@ export function openSocket(
     forceNew: true,
     reconnectionDelay: MIN_RECONNECT_DELAY_MS,
     reconnectionDelayMax: MAX_RECONNECT_DELAY_MS,
-    auth: async sendAuth => sendAuth((await httpClient.getAccessToken()).data ?? {}),
+    async auth(sendAuth) {
+      const {engine} = socket.io;
+      const {data} = await httpClient.getAccessToken();
+      // A connection that opened during the refresh sends its own handshake.
+      if (socket.io.engine === engine) {
+        sendAuth(data ?? {});
+      }
+    },
   });
   let refusalCount = 0;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
@@ -36,6 +43,7 @@ export function openSocket(
     reconnectTimer = setTimeout(() => socket.connect(), delayMs);
   }
 
+  socket.io.on('open', () => clearTimeout(reconnectTimer));
   socket.on('connect', () => {
     refusalCount = 0;
   });

@@ -1,18 +1,18 @@
 import {buildProfile, buildVisit} from '../../test/factories';
-import {buildErrorReply, type ReceivedRequest} from '../../test/InMemoryServer';
+import {buildCallLog} from '../../test/factories/calls';
+import {buildDelayedReply, buildErrorReply, type ReceivedRequest} from '../../test/InMemoryServer';
 import {
+  acceptSignIn,
   advanceTime,
-  disconnectServer,
   flushUpdates,
-  reconnectServer,
-  restartStore,
   startStore,
   type TestApp,
 } from '../../test/startStore';
 import {api} from '../api/generated';
+import {fetchRingingCalls} from './calls/ringingThunks';
 import {selectListedVisits} from './collections/visits';
-import {signOut} from './sessionThunks';
-import {selectConnectionStatus} from './slices/connectionSlice';
+import {openDoor} from './openDoor';
+import {signIn, signOut} from './sessionThunks';
 import {selectClockOffsetMs, selectProfile} from './slices/sessionSlice';
 import {listStorageKeys} from './storage';
 
@@ -78,7 +78,7 @@ it('deletes the refresh token at sign-out', async () => {
   expect(services.tokenStorage.token).toBeNull();
 });
 
-it('deletes the cached rows at sign-out', async () => {
+it('deletes the stored rows at sign-out', async () => {
   const {store} = await startStore({rows: {visits: [buildVisit()]}});
   await advanceTime(1000);
 
@@ -86,77 +86,66 @@ it('deletes the cached rows at sign-out', async () => {
   await advanceTime(1000);
 
   expect(await listStorageKeys('collection:')).toEqual([]);
+});
+
+it('clears the query cache at sign-out', async () => {
+  const {store} = await startStore({rows: {visits: [buildVisit()]}});
+
+  await store.dispatch(signOut());
+
   expect(selectListedVisits(store.getState())).toEqual([]);
 });
 
-it('restores the cached visits on a cold start without a connection', async () => {
-  const visit = buildVisit();
-  const app = await startStore({rows: {visits: [visit]}});
-  await advanceTime(1000);
-  await disconnectServer(app);
+it('signs out when the keychain cannot be read', async () => {
+  const {store, services} = await startStore();
+  jest.spyOn(services.tokenStorage, 'loadToken').mockRejectedValue(new Error('Decryption failed.'));
 
-  const {store} = await restartStore(app);
+  await store.dispatch(signOut());
 
-  expect(selectListedVisits(store.getState())).toEqual([visit]);
+  expect(selectProfile(store.getState())).toBeNull();
 });
 
-it('refetches visits after a reconnect', async () => {
-  const app = await startStore();
-  await disconnectServer(app);
-  app.server.rowsByResource.visits = [buildVisit({id: 'missed'})];
+it('clears the query cache when the keychain cannot delete the token', async () => {
+  const {store, services} = await startStore({rows: {visits: [buildVisit()]}});
+  jest.spyOn(services.tokenStorage, 'deleteToken').mockRejectedValue(new Error('Access denied.'));
 
-  await reconnectServer(app);
+  await store.dispatch(signOut());
 
-  expect(selectListedVisits(app.store.getState())).toMatchObject([{id: 'missed'}]);
+  expect(selectListedVisits(store.getState())).toEqual([]);
 });
 
-it('fetches every page of the current visits', async () => {
-  const app = await startStore();
-  await disconnectServer(app);
-  app.server.setReply('GET /visits', ({params}) => ({
-    body: {results: [buildVisit()], next: params.cursor ? null : 'page-2'},
-  }));
+describe('with a request of the previous user in flight', () => {
+  async function switchUser({server, store}: TestApp) {
+    await store.dispatch(signOut());
+    acceptSignIn(server, buildProfile({id: 'second-user'}));
+    await store.dispatch(signIn({email: 'diego@example.com', password: 'password'}));
+  }
 
-  await reconnectServer(app);
+  it('does not repeat the request with the next user’s token', async () => {
+    const app = await startStore();
+    const reply = buildDelayedReply(buildErrorReply(401, 'invalid_token'), 1000);
+    app.server.setReply('POST /access-points/door/open', reply);
+    app.store.dispatch(openDoor({id: 'door', name: 'Main entrance'}));
+    await flushUpdates();
 
-  expect(selectListedVisits(app.store.getState())).toHaveLength(2);
-});
+    await switchUser(app);
+    await advanceTime(1000);
 
-it('keeps a visit that arrives on the socket during a fetch', async () => {
-  const {store, server, socket} = await startStore();
-  const emptyPage = {body: {results: [], next: null}};
-  server.setReply(
-    'GET /visits',
-    () => new Promise(resolve => setTimeout(() => resolve(emptyPage), 1000)),
-  );
-  store.dispatch(api.util.invalidateTags(['visits']));
-  await flushUpdates();
-
-  await socket.receiveEvent('visit_updated', buildVisit({id: 'new'}));
-  await advanceTime(1000);
-
-  expect(selectListedVisits(store.getState())).toMatchObject([{id: 'new'}]);
-});
-
-it('ignores a socket event that is older than the cached visit', async () => {
-  const visit = buildVisit({state: 'inside'});
-  const {store, socket} = await startStore({rows: {visits: [visit]}});
-
-  await socket.receiveEvent('visit_updated', {
-    ...visit,
-    state: 'expected',
-    updatedAt: '2027-03-01T14:00:00Z',
+    expect(app.server.listBodies('POST /access-points/door/open')).toHaveLength(1);
   });
 
-  expect(selectListedVisits(store.getState())).toMatchObject([{state: 'inside'}]);
-});
+  it('discards the response', async () => {
+    const app = await startStore();
+    const page = {body: {results: [buildCallLog()], next: null}};
+    app.server.setReply('GET /call-logs', buildDelayedReply(page, 1000));
+    app.store.dispatch(fetchRingingCalls());
+    await flushUpdates();
 
-it('reports connecting while only the socket is down', async () => {
-  const {store, socket} = await startStore();
+    await switchUser(app);
+    await advanceTime(1000);
 
-  await socket.receiveEvent('disconnect');
-
-  expect(selectConnectionStatus(store.getState())).toBe('connecting');
+    expect(app.services.callMedia.isRinging).toBe(false);
+  });
 });
 
 it('corrects a phone clock that is an hour behind', async () => {

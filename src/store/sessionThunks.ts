@@ -24,14 +24,15 @@ export function signIn(credentialsRequest: CredentialsRequest): AppThunk<Promise
     const request = api.endpoints.signIn.initiate({credentialsRequest}, {track: false});
     const {token, refreshToken, profile} = await dispatch(request).unwrap();
     await services.tokenStorage.saveToken(refreshToken);
-    httpClient.setAccessToken(token);
+    httpClient.startSession(token);
     dispatch(sessionStarted(profile));
   };
 }
 
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {services}) => {
-    const refreshToken = await services.tokenStorage.loadToken();
+    // Signing in again is the only way to replace a token that the keychain cannot decrypt.
+    const refreshToken = await services.tokenStorage.loadToken().catch(() => null);
     await dispatch(endSession({isExpired: false}));
     if (refreshToken !== null) {
       const refreshTokenRequest = {refreshToken};
@@ -47,7 +48,8 @@ export function endSession(options: {isExpired: boolean}): AppThunk<Promise<void
       return;
     }
     dispatch(sessionEnded(options));
-    await Promise.all([services.tokenStorage.deleteToken(), deleteStoredCollections()]);
+    // A storage failure must not leave the access token or the query cache to the next user.
+    await Promise.allSettled([services.tokenStorage.deleteToken(), deleteStoredCollections()]);
     httpClient.discardAccessToken();
     dispatch(api.util.resetApiState());
   };

@@ -13,7 +13,13 @@ import type {SiteContext} from '../types';
 const HEALTH_CHECK_INTERVAL_MS = 3 * SECOND_MS;
 
 /** Tracks the socket's state and whether the server, which may be on the LAN, is reachable. */
-export function startConnectionListener({dispatch, getState, signal, socket}: SiteContext): void {
+export function startConnectionListener({
+  dispatch,
+  getState,
+  signal,
+  socket,
+  startListening,
+}: SiteContext): void {
   // The HTTP client reports each request's outcome as the server's reachability.
   function checkHealth(): void {
     if (!signal.aborted && selectConnectionStatus(getState()) !== 'live') {
@@ -25,6 +31,16 @@ export function startConnectionListener({dispatch, getState, signal, socket}: Si
   socket.on('disconnect', () => {
     dispatch(socketDisconnected());
     checkHealth();
+  });
+
+  // Restarting skips the socket's backoff delay and a handshake that hangs on the lost connection.
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectConnectionStatus(previousState) === 'offline' &&
+      selectConnectionStatus(state) === 'connecting',
+    effect() {
+      socket.disconnect().connect();
+    },
   });
 
   // NetInfo's own internet probe would contact a third-party host.
