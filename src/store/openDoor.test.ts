@@ -18,7 +18,7 @@ const OK_REPLY = {body: {result: 'ok'}};
 async function startWithOpenReply(reply: Reply | (() => Promise<Reply>)) {
   const app = await startStore();
   app.server.setReply(OPEN_ROUTE, reply);
-  app.server.setReply(FAILURE_ROUTE, {body: {}});
+  app.server.setReply(FAILURE_ROUTE, {body: {id: 'event'}});
   return app;
 }
 
