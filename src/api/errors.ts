@@ -47,6 +47,10 @@ export function toApiError(error: unknown): ApiError {
   return {status: null, code: TIMEOUT_CODES.includes(code) ? 'timeout' : 'unreachable', detail};
 }
 
+export function toStorageError(cause: unknown): ApiError {
+  return {status: null, code: 'storage_failed', detail: String(cause)};
+}
+
 /** True if repeating the same request cannot succeed. */
 export function isPermanentError({status}: ApiError): boolean {
   return status !== null && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);

@@ -1,7 +1,7 @@
 import axios, {type AxiosRequestConfig} from 'axios';
 
 import {REQUEST_TIMEOUT_MS} from '../constants/timing';
-import {SESSION_REPLACED_ERROR, toApiError, type ApiResult} from './errors';
+import {SESSION_REPLACED_ERROR, toApiError, toStorageError, type ApiResult} from './errors';
 import type {AccessToken, RefreshTokenRequest} from './generated';
 
 /** The range that contains the server's clock minus the phone's. */
@@ -110,7 +110,7 @@ export class HttpClient {
     try {
       refreshToken = await this.callbacks.loadRefreshToken();
     } catch (cause) {
-      return {error: {status: null, code: 'storage_failed', detail: String(cause)}};
+      return {error: toStorageError(cause)};
     }
     if (refreshToken === null) {
       return {error: {status: 401, code: 'invalid_token', detail: 'No refreshToken is stored.'}};

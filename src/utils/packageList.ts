@@ -3,6 +3,7 @@ import {weakMapMemoize} from '@reduxjs/toolkit';
 import type {Package, Unit} from '../api/generated';
 import {createSearchFilter} from './search';
 import {normalizeTrackingNumber} from './trackingNumber';
+import {hasLabel} from './unitSearch';
 
 export function getStateChangeTime(parcel: Package): string {
   return parcel.deliveredAt ?? parcel.receivedAt;
@@ -18,8 +19,7 @@ export function sortPackages(packages: Package[]): Package[] {
 }
 
 export function findUnitByLabel(unitsById: Record<string, Unit>, search: string): Unit | undefined {
-  const label = search.trim().toLowerCase();
-  return Object.values(unitsById).find(unit => unit.label.toLowerCase() === label);
+  return Object.values(unitsById).find(unit => hasLabel(unit, search));
 }
 
 export function filterByTrackingNumber(packages: Package[], trackingNumber: string): Package[] {

@@ -7,7 +7,7 @@ const filterUnits = createSearchFilter<Unit>(unit => [
   ...unit.residents.map(resident => resident.name),
 ]);
 
-function hasLabel(unit: Unit, search: string): boolean {
+export function hasLabel(unit: Unit, search: string): boolean {
   return unit.label.toLowerCase() === search.trim().toLowerCase();
 }
 

@@ -1,4 +1,4 @@
-import type {Reply} from '../../../test/InMemoryServer';
+import {buildDelayedReply} from '../../../test/InMemoryServer';
 import {advanceTime, startStore} from '../../../test/startStore';
 import {listApi, type Page} from '../../api/listApi';
 import type {AppStore} from '../createStore';
@@ -76,10 +76,7 @@ it('ignores an older version of a row', async () => {
 it('keeps a row that arrives during a fetch', async () => {
   const {store, server} = await startStore();
   const body = {results: [buildRow('a', '12:00')], next: null};
-  server.setReply(
-    'GET /access-events',
-    () => new Promise<Reply>(resolve => setTimeout(() => resolve({body}), 1_000)),
-  );
+  server.setReply('GET /access-events', buildDelayedReply({body}, 1_000));
   store.dispatch(getFeed.initiate(feed.query));
 
   store.dispatch(feed.upsertRow(buildRow('new', '13:00')));

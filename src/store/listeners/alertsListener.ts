@@ -1,5 +1,7 @@
 import {listApi} from '../../api/listApi';
 import {POLL_INTERVAL_MS} from '../../constants/timing';
+import {isAppInBackground} from '../../utils/appState';
+import {startInterval} from '../../utils/timers';
 import {alertFeed} from '../collections/alerts';
 import {cacheIncident, unresolvedIncidents} from '../collections/incidents';
 import {persistCollection} from '../collections/persistence';
@@ -13,10 +15,9 @@ export function startAlertsListener(context: SiteContext): void {
   socket.on('incident_updated', incident => dispatch(cacheIncident(incident)));
 
   // The tab bar counts unresolved incidents, so they are polled whichever screen is focused.
-  const pollTimer = setInterval(
-    () =>
-      dispatch(listApi.util.prefetch('getCollection', unresolvedIncidents.query, {force: true})),
-    POLL_INTERVAL_MS,
-  );
-  signal.addEventListener('abort', () => clearInterval(pollTimer));
+  startInterval(signal, POLL_INTERVAL_MS, () => {
+    if (!isAppInBackground()) {
+      dispatch(listApi.util.prefetch('getCollection', unresolvedIncidents.query, {force: true}));
+    }
+  });
 }

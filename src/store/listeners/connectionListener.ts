@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 
 import {api} from '../../api/generated';
 import {SECOND_MS} from '../../constants/timing';
+import {startInterval} from '../../utils/timers';
 import {
   reachabilityMeasured,
   selectConnectionStatus,
@@ -53,9 +54,6 @@ export function startConnectionListener({
     }
   });
 
-  const healthCheckTimer = setInterval(checkHealth, HEALTH_CHECK_INTERVAL_MS);
-  signal.addEventListener('abort', () => {
-    clearInterval(healthCheckTimer);
-    unsubscribeFromNetwork();
-  });
+  signal.addEventListener('abort', () => unsubscribeFromNetwork());
+  startInterval(signal, HEALTH_CHECK_INTERVAL_MS, checkHealth);
 }

@@ -1,7 +1,7 @@
-import {api} from '../../api/generated';
+import {api, type GetRecentCarriersApiResponse} from '../../api/generated';
 import {cachePackage, pendingPackages} from '../collections/packages';
 import {persistCollection} from '../collections/persistence';
-import {storage} from '../storage';
+import {loadCachedValue, storage} from '../storage';
 import type {SiteContext} from '../types';
 
 export function startPackagesListener(context: SiteContext): void {
@@ -20,12 +20,11 @@ async function persistRecentCarriers({
   const key = `carriers:${siteKey}`;
   const {getRecentCarriers} = api.endpoints;
 
-  const storedJson = await storage.getItem(key).catch(() => null);
+  const value = await loadCachedValue<GetRecentCarriersApiResponse>(key);
   if (signal.aborted) {
     return;
   }
-  if (storedJson !== null) {
-    const value = JSON.parse(storedJson);
+  if (value !== null) {
     dispatch(
       api.util.upsertQueryEntries([{endpointName: 'getRecentCarriers', arg: undefined, value}]),
     );

@@ -1,6 +1,8 @@
+import {toStorageError} from '../../api/errors';
 import {SECOND_MS} from '../../constants/timing';
+import {startInterval} from '../../utils/timers';
 import {showErrorToast} from '../../utils/toast';
-import {loadQueue, toStorageError} from '../queue/persistence';
+import {loadQueue} from '../queue/persistence';
 import {
   replayQueue,
   selectNextJsonEntry,
@@ -56,7 +58,6 @@ function startReplayWorker(context: SiteContext, selectNextEntry: NextEntrySelec
       !isReplaying && selectNextEntry(state) !== selectNextEntry(previousState),
     effect: startReplay,
   });
-  const retryTimer = setInterval(startReplay, RETRY_INTERVAL_MS);
-  context.signal.addEventListener('abort', () => clearInterval(retryTimer));
+  startInterval(context.signal, RETRY_INTERVAL_MS, startReplay);
   startReplay();
 }

@@ -1,6 +1,7 @@
 import {addTagTypes, api} from '../../api/generated';
 import {MINUTE_MS} from '../../constants/timing';
 import {onAppStateChange} from '../../utils/appState';
+import {startInterval} from '../../utils/timers';
 import {selectConnectionStatus} from '../slices/connectionSlice';
 import type {SiteContext} from '../types';
 
@@ -41,6 +42,5 @@ export function startRefetchListener({
     }
   });
 
-  const refetchTimer = setInterval(refetchAll, REFETCH_INTERVAL_MS);
-  signal.addEventListener('abort', () => clearInterval(refetchTimer));
+  startInterval(signal, REFETCH_INTERVAL_MS, refetchAll);
 }

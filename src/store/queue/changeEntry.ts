@@ -1,7 +1,7 @@
-import type {ApiError} from '../../api/errors';
+import {toStorageError, type ApiError} from '../../api/errors';
 import {queueLocked, queueUnlocked, selectQueueEntries} from '../slices/queueSlice';
 import type {AppThunk, RootState} from '../types';
-import {deleteEntries, saveEntry, toStorageError} from './persistence';
+import {deleteEntries, saveEntry} from './persistence';
 import {isCreateEntry, isEntryChangeable, isPrerequisite} from './rules';
 import {selectEntry} from './selectors';
 import {validateQueuedWrite} from './submitWrite';

@@ -1,8 +1,7 @@
-import type {ApiError} from '../../api/errors';
+import {toStorageError, type ApiError} from '../../api/errors';
 import type {Package} from '../../api/generated';
 import {normalizePackageFields, type PackageFields} from '../../utils/packageForm';
 import type {AppThunk} from '../types';
-import {toStorageError} from './persistence';
 import {submitWrite, type SubmitResult} from './submitWrite';
 import {getWriteOrigin} from './writeOrigin';
 

@@ -1,4 +1,3 @@
-import type {ApiError} from '../../api/errors';
 import {entriesDeleted, entrySaved, queueLoaded} from '../slices/queueSlice';
 import {selectSiteKey} from '../slices/sessionSlice';
 import {listStorageKeys, storage} from '../storage';
@@ -8,10 +7,6 @@ import type {QueueEntry} from './types';
 // Each entry has its own key, so saving one costs the same at any queue length.
 function getKeyPrefix(siteKey: string): string {
   return `queue:${siteKey}:`;
-}
-
-export function toStorageError(cause: unknown): ApiError {
-  return {status: null, code: 'storage_failed', detail: String(cause)};
 }
 
 /** Reads the stored queue of `siteKey` into the store, unless it is already there. */

@@ -1,9 +1,9 @@
-import {isPermanentError, type ApiError} from '../../api/errors';
+import {isPermanentError, toStorageError, type ApiError} from '../../api/errors';
 import {selectIsOffline} from '../slices/connectionSlice';
 import {attemptFailed, entrySaved} from '../slices/queueSlice';
 import {selectSiteKey} from '../slices/sessionSlice';
 import type {RootState, SiteContext} from '../types';
-import {deleteEntries, saveEntry, toStorageError} from './persistence';
+import {deleteEntries, saveEntry} from './persistence';
 import {isPhotoEntry, isPrerequisite} from './rules';
 import {selectPendingEntries} from './selectors';
 import {sendWrite} from './sendWrite';

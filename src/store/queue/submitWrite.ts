@@ -1,9 +1,9 @@
-import {isPermanentError, type ApiError, type ApiResult} from '../../api/errors';
+import {isPermanentError, toStorageError, type ApiError, type ApiResult} from '../../api/errors';
 import {selectIsOffline} from '../slices/connectionSlice';
 import {sequenceReserved} from '../slices/queueSlice';
 import {selectSiteKey} from '../slices/sessionSlice';
 import type {AppThunk, RootState} from '../types';
-import {loadQueue, saveEntry, toStorageError} from './persistence';
+import {loadQueue, saveEntry} from './persistence';
 import {isPhotoEntry} from './rules';
 import {selectCreateEntry, selectPendingEntries} from './selectors';
 import {sendWrite} from './sendWrite';
