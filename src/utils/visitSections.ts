@@ -1,3 +1,5 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
+
 import type {Visit} from '../api/generated';
 import {HOUR_MS} from '../constants/timing';
 import type {SiteDay} from './siteTime';
@@ -8,11 +10,13 @@ export type VisitSection = (typeof VISIT_SECTIONS)[number];
 /** An expected visit stays under Today for this long after its end, also past midnight. */
 const LATE_ARRIVAL_WINDOW_MS = 6 * HOUR_MS;
 
+const getStartMs = weakMapMemoize((visit: Visit) => Date.parse(visit.startAt));
+
 export function getVisitSection(visit: Visit, nowMs: number, today: SiteDay): VisitSection {
   if (visit.state === 'inside') {
     return 'inside';
   }
-  if (Date.parse(visit.startAt) >= today.endMs) {
+  if (getStartMs(visit) >= today.endMs) {
     return 'upcoming';
   }
   const endMs = Date.parse(visit.endAt);
@@ -22,7 +26,7 @@ export function getVisitSection(visit: Visit, nowMs: number, today: SiteDay): Vi
 
 /** Orders open visits by start time, followed by those that left, latest first. */
 export function compareVisits(first: Visit, second: Visit): number {
-  const startDifference = Date.parse(first.startAt) - Date.parse(second.startAt);
+  const startDifference = getStartMs(first) - getStartMs(second);
   const leftDifference = Number(first.state === 'left') - Number(second.state === 'left');
   return leftDifference || (first.state === 'left' ? -startDifference : startDifference);
 }

@@ -1,3 +1,5 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
+
 import type {Unit, Visit} from '../../api/generated';
 import {MINUTE_MS} from '../../constants/timing';
 import {normalizePlate} from '../../utils/plate';
@@ -5,6 +7,11 @@ import type {CreateVisitWrite, QueueEntry} from './types';
 
 /** A visit that starts within this time of its registration is a walk-in. */
 const WALKIN_TOLERANCE_MS = 5 * MINUTE_MS;
+
+// Memoized, so a visit's card does not re-render when another entry changes.
+const getUnsentVisit = weakMapMemoize(buildUnsentVisit);
+const getEnteredVisit = weakMapMemoize(applyEntry);
+const getExitedVisit = weakMapMemoize(applyExit);
 
 /** Returns the visits as the server will hold them once `entries` are replayed. */
 export function applyVisitWrites(
@@ -16,15 +23,22 @@ export function applyVisitWrites(
   for (const {write} of entries) {
     const visit = visitsById[write.subjectId];
     if (write.kind === 'createVisit' && !visit) {
-      visitsById[write.subjectId] = buildUnsentVisit(write, unitsById[write.body.unitId]);
+      visitsById[write.subjectId] = getUnsentVisit(write, unitsById[write.body.unitId]);
     } else if (write.kind === 'markEntry' && visit?.state === 'expected') {
-      visitsById[visit.id] = {...visit, state: 'inside', enteredAt: write.body.at};
+      visitsById[visit.id] = getEnteredVisit(visit, write.body.at);
     } else if (write.kind === 'markExit' && visit?.state === 'inside') {
-      const releasedSpace = {parkingSpaceId: null, parkingSpaceLabel: null};
-      visitsById[visit.id] = {...visit, ...releasedSpace, state: 'left', leftAt: write.body.at};
+      visitsById[visit.id] = getExitedVisit(visit, write.body.at);
     }
   }
   return visitsById;
+}
+
+function applyEntry(visit: Visit, enteredAt: string): Visit {
+  return {...visit, state: 'inside', enteredAt};
+}
+
+function applyExit(visit: Visit, leftAt: string): Visit {
+  return {...visit, state: 'left', leftAt, parkingSpaceId: null, parkingSpaceLabel: null};
 }
 
 function buildUnsentVisit({subjectId, body}: CreateVisitWrite, unit: Unit | undefined): Visit {
