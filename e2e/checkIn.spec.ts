@@ -3,21 +3,17 @@ import type {APIRequestContext, Page} from '@playwright/test';
 import {listRows} from './support/api';
 import {SERVER_URL} from './support/environment';
 import {expect, test} from './support/fixtures';
+import {waitForMailLinks} from './support/mail';
 import {presentBarcode} from './support/scanner';
 import {createVisit, getTimestampInHours} from './support/visits';
-
-async function listMail(simulator: APIRequestContext, address: string) {
-  return (await simulator.get('/inbox/messages', {params: {to: address}})).json();
-}
 
 async function inviteFromMail(page: Page, simulator: APIRequestContext, address: string) {
   await page.goto(`${SERVER_URL}/residents/`);
   await page.getByLabel('Email').fill(address);
   await page.getByRole('button', {name: 'Email me a sign-in link'}).click();
-  await expect.poll(() => listMail(simulator, address)).toHaveLength(1);
 
-  const [mail] = await listMail(simulator, address);
-  await page.goto(mail.links[0]);
+  const [signInLink] = await waitForMailLinks(simulator, address);
+  await page.goto(signInLink);
   await page.getByRole('button', {name: 'Sign in'}).click();
   await page.getByRole('link', {name: 'Invite a visitor'}).click();
   await page.getByLabel(/Visitor.s name/).fill('Hannah Weber');

@@ -33,9 +33,12 @@ test('opens a door and shows the event at the top of the history', async ({door,
   await phone.openTab('Access');
   await phone.getText('Access denied').waitFor();
 
-  await confirmOpening(phone);
+  // The toast lasts 2 s, so the page checks for it on each frame, starting before the tap.
+  await Promise.all([
+    phone.page.waitForFunction(() => document.body.innerText.includes('Pool gate opened')),
+    confirmOpening(phone),
+  ]);
 
-  await expect(phone.getText('Pool gate opened')).toBeVisible();
   await expect(phone.getButton(/Opened remotely/)).toBeInViewport({ratio: 1});
   expect(await getTopOffset(phone, 'Opened remotely')).toBeLessThan(
     await getTopOffset(phone, 'Access denied'),

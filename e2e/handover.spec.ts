@@ -9,13 +9,9 @@ test('shows a note to the next user, who confirms it at sign-in', async ({phone,
   await phone.tapButton('Save note');
   await expect(phone.getButton('Save note')).toBeHidden();
   await phone.tapButton('Back');
-  await phone.tapButton('Settings');
-  await phone.tapButton('Sign out');
-  await phone.tapButton('Yes, sign out');
+  await phone.signOut();
 
-  await phone.fillField('Email', site.accounts.secondStaffUser.email);
-  await phone.fillField('Password', site.accounts.secondStaffUser.password);
-  await phone.tapButton('Sign in');
+  await phone.submitCredentials(site.accounts.secondStaffUser);
   await expect(phone.getText(NOTE_TEXT)).toBeVisible();
   await phone.tapButton('I have read it');
 

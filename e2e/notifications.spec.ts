@@ -2,7 +2,8 @@ import type {Page} from '@playwright/test';
 
 import type {AlertNotification, NotificationPress} from '../src/services/PushService';
 import {listRows} from './support/api';
-import {expect, test} from './support/fixtures';
+import {test} from './support/doors';
+import {expect} from './support/fixtures';
 import {createIntercom} from './support/Intercom';
 
 /** Headless Chromium reports every page as visible, so the test overrides the property. */
@@ -29,16 +30,15 @@ async function pressNotification(page: Page, press: NotificationPress) {
   await setVisibility(page, 'visible');
 }
 
-test('acceptance check 9: a call answered from the background opens the door', async ({
+test('opens the door in a call answered from the background', async ({
   api,
+  door,
   page,
   phone,
   simulator,
   site,
 }) => {
-  const response = await simulator.post('/controllers/', {data: {siteId: site.id, name: 'Lobby'}});
-  const accessPointId = (await response.json()).id;
-  const intercom = await createIntercom(simulator, site, {name: 'Street', accessPointId});
+  const intercom = await createIntercom(simulator, site, {name: 'Street', accessPointId: door.id});
   await setVisibility(page, 'hidden');
 
   await intercom.ring();
@@ -51,18 +51,10 @@ test('acceptance check 9: a call answered from the background opens the door', a
     .toMatchObject([{outcome: 'answered', doorOpened: true}]);
 });
 
-test('the notification of a forced door opens its incident', async ({
-  page,
-  phone,
-  simulator,
-  site,
-}) => {
-  const response = await simulator.post('/controllers/', {data: {siteId: site.id, name: 'Lobby'}});
+test('the notification of a forced door opens its incident', async ({door, page, phone}) => {
   await setVisibility(page, 'hidden');
 
-  await simulator.post(`/controllers/${(await response.json()).id}/events`, {
-    data: {kind: 'forced'},
-  });
+  await door.sendEvent('forced');
   const {subject} = (await waitForNotification(page, 'Door forced open')) as AlertNotification;
   await pressNotification(page, {action: 'open', subject});
 
@@ -71,9 +63,10 @@ test('the notification of a forced door opens its incident', async ({
 
 test('a test ring reaches a hidden page through the server', async ({page, phone}) => {
   await phone.tapButton('Settings');
-  await phone.tapButton('Test ring');
-
+  // The page still accepts taps. Hiding it after the tap would race with the ring.
   await setVisibility(page, 'hidden');
+
+  await phone.tapButton('Test ring');
 
   await expect
     .poll(() => listNotifications(page), {timeout: 60_000})
@@ -84,9 +77,7 @@ test('sign-out clears the push token that sign-in saved', async ({api, secondPho
   const getPushToken = async () => (await (await api.get('/auth/profile')).json()).pushToken;
   await expect.poll(getPushToken).not.toBe('');
 
-  await secondPhone.tapButton('Settings');
-  await secondPhone.tapButton('Sign out');
-  await secondPhone.tapButton('Yes, sign out');
+  await secondPhone.signOut();
 
   await expect.poll(getPushToken).toBe('');
 });

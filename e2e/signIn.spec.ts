@@ -20,9 +20,7 @@ test('stays signed in after a restart', async ({phone}) => {
 });
 
 test('returns to Sign in after sign-out', async ({phone}) => {
-  await phone.tapButton('Settings');
-  await phone.tapButton('Sign out');
-  await phone.tapButton('Yes, sign out');
+  await phone.signOut();
 
   await expect(phone.getButton('Sign in')).toBeVisible();
 });

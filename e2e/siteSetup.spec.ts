@@ -6,6 +6,7 @@ import type {APIRequestContext, Page} from '@playwright/test';
 
 import {SERVER_ENVIRONMENT, SIMULATOR_URL} from './support/environment';
 import {expect, test} from './support/fixtures';
+import {waitForMailLinks} from './support/mail';
 import {Phone, type Account} from './support/Phone';
 import {fillNewVisit} from './support/visits';
 
@@ -32,11 +33,8 @@ async function createSite(administratorEmail: string) {
 }
 
 async function waitForPasswordLink(simulator: APIRequestContext, email: string): Promise<string> {
-  const listMessages = async () =>
-    (await simulator.get('/inbox/messages', {params: {to: email}})).json();
-  await expect.poll(listMessages, {timeout: 60_000}).toHaveLength(1);
-  const [{links}] = await listMessages();
-  return links.find((link: string) => link.includes('/account/password/'));
+  const links = await waitForMailLinks(simulator, email);
+  return links.find(link => link.includes('/account/password/'))!;
 }
 
 async function clickButton(page: Page, name: string) {

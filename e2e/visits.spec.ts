@@ -9,7 +9,8 @@ test('assigns the first free space to a visit with parking', async ({phone, api}
   await phone.tapButton(/^Until/);
   await phone.fillField(
     'Date and time',
-    moment.tz(getTimestampInHours(1), 'America/Santiago').format('YYYY-MM-DDTHH:mm'),
+    // Adds to the wall clock, which repeats an hour when daylight saving ends.
+    moment.tz('America/Santiago').utc(true).add(1, 'hour').format('YYYY-MM-DDTHH:mm'),
   );
   await phone.tapButton('Done');
   await phone.tapButton('Save');

@@ -34,8 +34,12 @@ export class Phone {
       .fill(value);
   }
 
-  async signIn({email, password}: Account) {
+  async signIn(account: Account) {
     await this.page.goto('/');
+    await this.submitCredentials(account);
+  }
+
+  async submitCredentials({email, password}: Account) {
     await this.fillField('Email', email);
     await this.fillField('Password', password);
     await this.tapButton('Sign in');
@@ -44,5 +48,11 @@ export class Phone {
   async signInAndConnect(account: Account) {
     await this.signIn(account);
     await this.getText('Live').waitFor();
+  }
+
+  async signOut() {
+    await this.tapButton('Settings');
+    await this.tapButton('Sign out');
+    await this.tapButton('Yes, sign out');
   }
 }

@@ -3,7 +3,7 @@ import type {APIRequestContext} from '@playwright/test';
 import {test as base} from './fixtures';
 
 /** Scripts one door of the controller simulator. */
-export class SimulatedDoor {
+class SimulatedDoor {
   constructor(
     private readonly simulator: APIRequestContext,
     readonly id: string,
