@@ -101,8 +101,15 @@ describe('media', () => {
 
     await answerCall(app);
 
-    expect(getResult()).toBe('mediaFailed');
     expect(app.socket.emitWithAck).not.toHaveBeenCalled();
+  });
+
+  it('ends the call as mediaFailed if WebRTC rejects the offer', async () => {
+    connection.createAnswer.mockRejectedValue(new Error('Invalid SDP.'));
+
+    await answerCall(app);
+
+    expect(getResult()).toBe('mediaFailed');
   });
 
   it('hangs up with mediaFailed if media does not connect in 30 s', async () => {
@@ -139,12 +146,19 @@ describe('media', () => {
     expect(getActiveCallId()).toBe('call');
   });
 
-  it('releases the connection and the audio session when the intercom hangs up', async () => {
+  it('closes the connection when the intercom hangs up', async () => {
     await answerCall(app);
 
     await app.socket.receiveEvent('call_ended', buildCompletedCallLog());
 
     expect(connection.close).toHaveBeenCalledTimes(1);
+  });
+
+  it('ends the audio session when the intercom hangs up', async () => {
+    await answerCall(app);
+
+    await app.socket.receiveEvent('call_ended', buildCompletedCallLog());
+
     expect(app.services.callMedia.audioMode).toBe('idle');
   });
 

@@ -136,6 +136,13 @@ it('stops ringing at sign-out', async () => {
   await app.store.dispatch(signOut());
 
   expect(app.services.callMedia.isRinging).toBe(false);
+});
+
+it('hides the call screen at sign-out', async () => {
+  await ringCall(app);
+
+  await app.store.dispatch(signOut());
+
   expect(selectIsCallVisible(app.store.getState())).toBe(false);
 });
 

@@ -28,6 +28,9 @@ import {signIn} from '../sessionThunks';
 import {selectProfile} from '../slices/sessionSlice';
 import {listStorageKeys, storage} from '../storage';
 
+// The one test runs 100 scenarios.
+jest.setTimeout(600_000);
+
 const RETRY_INTERVAL_MS = 5000;
 const PHOTO_ROUTE = 'PUT /packages/:id/photo';
 const FAULTS = [

@@ -36,6 +36,12 @@ async function signInAgain(profile = buildProfile()) {
   await flushUpdates();
 }
 
+async function enqueuePackage() {
+  await disconnectServer(app);
+  await createPackage(app, 'p1');
+  app.server.isReachable = true;
+}
+
 it('sends a write directly while the queue is empty', async () => {
   expect(await createPackage(app, 'p1')).toEqual({data: 'sent'});
 });
@@ -127,10 +133,7 @@ it('keeps a package and its photo when a 401 ends the session during the save', 
 });
 
 it('replays the previous user’s write with their recordedBy', async () => {
-  await disconnectServer(app);
-  await createPackage(app, 'p1');
-
-  app.server.isReachable = true;
+  await enqueuePackage();
   await signInAgain(buildProfile({id: 'next-user'}));
 
   expect(app.server.listBodies('POST /packages')).toMatchObject([{recordedBy: 'user'}]);
@@ -139,14 +142,20 @@ it('replays the previous user’s write with their recordedBy', async () => {
 describe('after sign-in to another site', () => {
   const otherProfile = buildProfile({siteId: 'other', site: buildSite({id: 'other'})});
 
-  it('neither lists nor replays the first site’s writes', async () => {
-    await disconnectServer(app);
-    await createPackage(app, 'p1');
+  it('does not list the first site’s writes', async () => {
+    await enqueuePackage();
 
-    app.server.isReachable = true;
     await signInAgain(otherProfile);
 
-    expect([listQueuedKinds(app), listSentWrites(app)]).toEqual([[], []]);
+    expect(listQueuedKinds(app)).toEqual([]);
+  });
+
+  it('does not replay the first site’s writes', async () => {
+    await enqueuePackage();
+
+    await signInAgain(otherProfile);
+
+    expect(listSentWrites(app)).toEqual([]);
   });
 
   it('stores a write that was in flight in the first site’s queue', async () => {
