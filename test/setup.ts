@@ -19,6 +19,15 @@ jest.mock('socket.io-client', () => ({io: jest.fn()}));
 // Every site listener subscribes to one AbortSignal, which exceeds Node's warning threshold.
 setMaxListeners(50);
 
+// react-native-notifier and react-native-modal cause these warnings in every screen test.
+const LIBRARY_DEPRECATION = /^(SafeAreaView|InteractionManager) has been deprecated/;
+const printWarning = console.warn;
+console.warn = (message, ...values) => {
+  if (!LIBRARY_DEPRECATION.test(message)) {
+    printWarning(message, ...values);
+  }
+};
+
 beforeEach(async () => {
   jest.useFakeTimers({now: new Date(NOW)});
   await storage.clear();
