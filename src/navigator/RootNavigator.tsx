@@ -1,6 +1,7 @@
 import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import {ToastHost} from '../components/common/ToastHost';
 import {useKeepScreenOn} from '../hooks/useKeepScreenOn';
@@ -42,7 +43,10 @@ export function RootNavigator(): ReactElement | null {
       theme={navigationTheme}
       onReady={() => setIsReady(true)}>
       <View collapsable={false} aria-hidden={isCallVisible} className="flex-1">
-        <RootStack />
+        {/* Measures its own insets: the minimized call bar already covers the bottom one. */}
+        <SafeAreaProvider>
+          <RootStack />
+        </SafeAreaProvider>
       </View>
       {isReady && <NotificationRouter />}
       <CallOverlay />

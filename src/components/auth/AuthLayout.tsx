@@ -14,11 +14,11 @@ interface AuthLayoutProps extends PropsWithChildren {
 }
 
 export function AuthLayout({title, subtitle, footer, children}: AuthLayoutProps): ReactElement {
-  const {top, bottom} = useSafeAreaInsets();
+  const {top, right, bottom, left} = useSafeAreaInsets();
   return (
     <View
       className="flex-1 overflow-hidden bg-page"
-      style={{paddingTop: top, paddingBottom: bottom}}>
+      style={{paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left}}>
       <View className="absolute -left-28 -top-32 h-72 w-72 rounded-full bg-tint-30" />
       <View className="absolute -top-16 left-32 h-32 w-32 rounded-full bg-tint-10" />
       <KeyboardAvoidingView behavior="padding" className="flex-1">

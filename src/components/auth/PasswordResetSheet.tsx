@@ -26,7 +26,11 @@ export function PasswordResetSheet({initialEmail, onClose}: PasswordResetSheetPr
   });
 
   return (
-    <BottomSheet icon="lock-reset" title={t('auth.reset.title')} onClose={onClose}>
+    <BottomSheet
+      icon="lock-reset"
+      title={t('auth.reset.title')}
+      hasUnsavedInput={form.dirty && !isSuccess}
+      onClose={onClose}>
       {isSuccess ? (
         <>
           <Notice tone="success" icon="email-check-outline" message={t('auth.reset.sent')} />

@@ -31,7 +31,11 @@ export function ServerAddressSheet({onClose}: {onClose(): void}): ReactElement {
   });
 
   return (
-    <BottomSheet icon="server-outline" title={t('auth.server.title')} onClose={onClose}>
+    <BottomSheet
+      icon="server-outline"
+      title={t('auth.server.title')}
+      hasUnsavedInput={form.dirty}
+      onClose={onClose}>
       <FormikProvider value={form}>
         <AppText color="secondary">{t('auth.server.help')}</AppText>
         <TextField

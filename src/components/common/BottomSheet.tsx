@@ -1,13 +1,12 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {CONTENT_WIDTH_CLASSES, type Tone} from '../../constants/theme';
+import {useCanShowModal} from '../../hooks/useCanShowModal';
 import {ThemeScope, useTheme} from '../../providers/ThemeProvider';
-import {useAppSelector} from '../../store/hooks';
-import {selectCanShowModal} from '../../store/selectCanShowModal';
 import {AppText} from './AppText';
 import type {IconName} from './Icon';
 import {IconButton} from './IconButton';
@@ -17,24 +16,27 @@ export interface BottomSheetProps extends PropsWithChildren {
   title: string;
   icon: IconName;
   tone?: Tone;
+  /** A backdrop tap then dismisses only the keyboard. */
+  hasUnsavedInput?: boolean;
   onClose(): void;
 }
 
 /**
- * Visible while it is mounted, except during a call, which a native modal would cover. `children`
- * unmount for that time, so the caller must hold their input state.
+ * Visible while it is mounted and useCanShowModal() is true. `children` unmount while it is hidden,
+ * as during a call, so the caller must hold their input state.
  */
 export function BottomSheet({
   title,
   icon,
   tone,
+  hasUnsavedInput = false,
   onClose,
   children,
 }: BottomSheetProps): ReactElement | null {
   const {t} = useTranslation();
   const {scheme} = useTheme();
-  const {top, bottom} = useSafeAreaInsets();
-  const canShowModal = useAppSelector(selectCanShowModal);
+  const {top, right, bottom, left} = useSafeAreaInsets();
+  const canShowModal = useCanShowModal();
   if (!canShowModal) {
     return null;
   }
@@ -45,14 +47,17 @@ export function BottomSheet({
       supportedOrientations={['portrait', 'landscape']}
       animationInTiming={200}
       backdropOpacity={0.5}
-      onBackdropPress={onClose}
+      onBackdropPress={hasUnsavedInput ? Keyboard.dismiss : onClose}
       onBackButtonPress={onClose}
-      style={[styles.modal, {paddingTop: top}]}>
-      <KeyboardAvoidingView behavior="padding" className={`shrink ${CONTENT_WIDTH_CLASSES}`}>
+      style={[styles.modal, {paddingTop: top, paddingRight: right, paddingLeft: left}]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        className={`shrink ${CONTENT_WIDTH_CLASSES}`}>
         <ThemeScope scheme={scheme} className="shrink rounded-t-sheet bg-card">
           <View className="flex-row items-center gap-3 pb-2 pl-4 pr-1 pt-3">
             <IconCircle icon={icon} tone={tone} />
-            <AppText role="heading" variant="title" className="flex-1" maxFontSizeMultiplier={1.4}>
+            <AppText role="heading" variant="title" className="flex-1" numberOfLines={4}>
               {title}
             </AppText>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />

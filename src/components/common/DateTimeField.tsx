@@ -1,13 +1,12 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable} from 'react-native';
+import {Keyboard, Pressable} from 'react-native';
 
+import {useCanShowModal} from '../../hooks/useCanShowModal';
 import {useSiteToday} from '../../hooks/useClock';
 import {useServices} from '../../providers/ServicesProvider';
 import {useTheme} from '../../providers/ThemeProvider';
 import {WALL_CLOCK_FORMAT} from '../../services/DateTimePicker';
-import {useAppSelector} from '../../store/hooks';
-import {selectCanShowModal} from '../../store/selectCanShowModal';
 import {formatDayAndTime, toSiteTime} from '../../utils/siteTime';
 import {AppText} from './AppText';
 import {FieldFrame} from './FieldFrame';
@@ -32,9 +31,14 @@ export function DateTimeField({
   const {DateTimePicker} = useServices();
   const {scheme} = useTheme();
   const today = useSiteToday();
-  const canShowModal = useAppSelector(selectCanShowModal);
+  const canShowModal = useCanShowModal();
   const [isPicking, setIsPicking] = useState(false);
   const formattedTime = formatDayAndTime(timestamp, today);
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsPicking(true);
+  }
 
   function confirmTime(wallClockTime: string): void {
     setIsPicking(false);
@@ -46,7 +50,7 @@ export function DateTimeField({
       <Pressable
         role="button"
         aria-label={`${label}: ${formattedTime}`}
-        onPress={() => setIsPicking(true)}
+        onPress={openPicker}
         className={`gap-1 pr-2 active:opacity-70 ${getInputBoxClasses({isInvalid: error !== undefined})}`}>
         <AppText className="flex-1">{formattedTime}</AppText>
         <Icon name="clock-outline" size={20} />

@@ -2,6 +2,7 @@ import {useNavigation, usePreventRemove, type NavigationAction} from '@react-nav
 import {useFormikContext} from 'formik';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 
 import {ConfirmSheet} from './ConfirmSheet';
 
@@ -14,7 +15,10 @@ export function DiscardGuard(): ReactElement | null {
 
   const isGuarding = dirty && !isSubmitting;
 
-  usePreventRemove(isGuarding, ({data}) => setBlockedAction(data.action));
+  usePreventRemove(isGuarding, ({data}) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
 
   // A fast save navigates before React renders the form's new state, so its action is blocked.
   useEffect(() => {

@@ -62,6 +62,7 @@ export function HandOverSheet({unitId, unitLabel, onClose}: HandOverSheetProps):
     <BottomSheet
       icon="package-variant-closed-check"
       title={t('packageHandOver.title', {unit: unitLabel})}
+      hasUnsavedInput={form.dirty}
       onClose={onClose}>
       {packages.map(parcel => (
         <PackageCheckbox

@@ -1,11 +1,10 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, View} from 'react-native';
+import {Modal, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useCanShowModal} from '../../hooks/useCanShowModal';
 import {ThemeScope} from '../../providers/ThemeProvider';
-import {useAppSelector} from '../../store/hooks';
-import {selectCanShowModal} from '../../store/selectCanShowModal';
 import {AppText} from '../common/AppText';
 import {IconButton} from '../common/IconButton';
 
@@ -16,12 +15,19 @@ interface PhotoModalProps extends PropsWithChildren {
 
 export function PhotoModal({title, onClose, children}: PhotoModalProps): ReactElement {
   const {t} = useTranslation();
-  const {top, bottom} = useSafeAreaInsets();
-  const canShowModal = useAppSelector(selectCanShowModal);
+  const {top, right, bottom, left} = useSafeAreaInsets();
+  const canShowModal = useCanShowModal();
   return (
-    <Modal visible={canShowModal} statusBarTranslucent onRequestClose={onClose}>
+    <Modal
+      visible={canShowModal}
+      statusBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}>
       <ThemeScope scheme="dark" className="flex-1 bg-page">
-        <View className="flex-1" style={{paddingTop: top, paddingBottom: bottom}}>
+        <StatusBar barStyle="light-content" />
+        <View
+          className="flex-1"
+          style={{paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left}}>
           <View className="flex-row items-center py-1 pl-4 pr-1">
             <AppText role="heading" variant="title" className="flex-1">
               {title}

@@ -1,5 +1,7 @@
+import {useFormik} from 'formik';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import * as yup from 'yup';
 
 import type {NewVisitRequest, Visit, VisitConflict} from '../../api/generated';
 import type {ParkingConflict} from '../../utils/parkingStatus';
@@ -42,18 +44,20 @@ export function ConflictSheet({
 }: ConflictSheetProps): ReactElement | undefined {
   const {t} = useTranslation();
   const {denyListReasons, parkingIssue} = conflict ?? {};
+  const denyListForm = useFormik({
+    initialValues: {note: ''},
+    validationSchema: yup.object({note: yup.string().trim().required(t('denyList.noteRequired'))}),
+    onSubmit: ({note}) => onOverride({denyListOverrideNote: note.trim()}),
+  });
   if (denyListReasons) {
     return (
       <BottomSheet
         icon="account-cancel-outline"
         tone="danger"
         title={t('denyList.title')}
+        hasUnsavedInput={denyListForm.dirty}
         onClose={onClose}>
-        <DenyListWarning
-          reasons={denyListReasons}
-          onOverride={denyListOverrideNote => onOverride({denyListOverrideNote})}
-          onClose={onClose}
-        />
+        <DenyListWarning reasons={denyListReasons} form={denyListForm} onClose={onClose} />
       </BottomSheet>
     );
   }

@@ -1,4 +1,4 @@
-import {FormikProvider, useFormik} from 'formik';
+import {FormikProvider, type FormikContextType} from 'formik';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as yup from 'yup';
@@ -10,21 +10,13 @@ import {TextField} from '../common/TextField';
 
 interface DenyListWarningProps {
   reasons: string[];
-  onOverride(note: string): Promise<unknown>;
+  form: FormikContextType<{note: string}>;
   onClose(): void;
 }
 
-export function DenyListWarning({
-  reasons,
-  onOverride,
-  onClose,
-}: DenyListWarningProps): ReactElement {
+export function DenyListWarning({reasons, form, onClose}: DenyListWarningProps): ReactElement {
   const {t} = useTranslation();
-  const form = useFormik({
-    initialValues: {note: ''},
-    validationSchema: yup.object({note: yup.string().trim().required(t('denyList.noteRequired'))}),
-    onSubmit: ({note}) => onOverride(note.trim()),
-  });
+
   return (
     <FormikProvider value={form}>
       {reasons.map(reason => (

@@ -51,6 +51,7 @@ export const incidents = {
     placeholder: 'What you found, and how it ended',
     required: 'Write what was done before resolving.',
     done: 'Incident resolved',
+    alreadyResolved: 'This incident has just been resolved, so your note cannot be added.',
   },
   report: {
     action: 'Report incident',

@@ -55,6 +55,7 @@ export const incidents = {
     placeholder: 'Qué encontraste y cómo terminó',
     required: 'Escribe qué se hizo antes de resolver.',
     done: 'Incidente resuelto',
+    alreadyResolved: 'Este incidente acaba de resolverse, así que no se puede agregar tu nota.',
   },
   report: {
     action: 'Reportar incidente',

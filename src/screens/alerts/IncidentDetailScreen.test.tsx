@@ -83,3 +83,20 @@ it('asks before leaving with an unsent note', async () => {
 
   expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
 });
+
+describe('when another user resolves the incident first', () => {
+  beforeEach(async () => {
+    const {socket} = await renderIncident();
+    await pressButton('Resolve');
+    await fillField('What was done', 'Latch repaired');
+    await socket.receiveEvent('incident_updated', {...INCIDENT, state: 'resolved'});
+  });
+
+  it('keeps the typed note on screen', () => {
+    expect(screen.getByDisplayValue('Latch repaired')).toBeOnTheScreen();
+  });
+
+  it('explains that the note cannot be added', () => {
+    expect(screen.getByText(/has just been resolved/)).toBeOnTheScreen();
+  });
+});

@@ -1,13 +1,15 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import type {Incident} from '../../api/generated';
 import {RelatedLinks} from '../../components/access/RelatedLinks';
 import {AcknowledgeButton} from '../../components/alerts/AcknowledgeButton';
 import {IncidentSnapshot} from '../../components/alerts/IncidentSnapshot';
 import {IncidentSummaryCard} from '../../components/alerts/IncidentSummaryCard';
 import {IncidentTimeline} from '../../components/alerts/IncidentTimeline';
-import {ResolveButton} from '../../components/alerts/ResolveButton';
+import {ResolveSheet} from '../../components/alerts/ResolveSheet';
 import {AppText} from '../../components/common/AppText';
+import {Button} from '../../components/common/Button';
 import {Card} from '../../components/common/Card';
 import {QueryFallback} from '../../components/common/QueryFallback';
 import {Screen} from '../../components/common/Screen';
@@ -16,8 +18,8 @@ import type {ScreenProps} from '../../types/routes';
 
 export function IncidentDetailScreen({route}: ScreenProps<'IncidentDetail'>): ReactElement {
   const {t} = useTranslation();
-  const {incidentId} = route.params;
-  const {incident, error, refetch} = useIncident(incidentId);
+  const {incident, error, refetch} = useIncident(route.params.incidentId);
+
   if (!incident) {
     return (
       <Screen title={t('incidents.title')}>
@@ -25,11 +27,18 @@ export function IncidentDetailScreen({route}: ScreenProps<'IncidentDetail'>): Re
       </Screen>
     );
   }
+  // A notification can replace `incidentId`. The key keeps a note from moving to that incident.
+  return <IncidentDetails key={incident.id} incident={incident} />;
+}
 
+function IncidentDetails({incident}: {incident: Incident}): ReactElement {
+  const {t} = useTranslation();
+  const [isResolving, setIsResolving] = useState(false);
   const footersByState = {
-    open: <AcknowledgeButton incidentId={incidentId} />,
-    // A notification can replace `incidentId`. The key keeps a note from moving to that incident.
-    acknowledged: <ResolveButton key={incidentId} incidentId={incidentId} />,
+    open: <AcknowledgeButton incidentId={incident.id} />,
+    acknowledged: (
+      <Button label={t('incidents.resolve.action')} onPress={() => setIsResolving(true)} />
+    ),
     resolved: null,
   };
   return (
@@ -47,6 +56,11 @@ export function IncidentDetailScreen({route}: ScreenProps<'IncidentDetail'>): Re
         visitId={incident.subjectType === 'visit' ? incident.subjectId : null}
       />
       <IncidentTimeline incident={incident} />
+      <ResolveSheet
+        incident={incident}
+        isOpen={isResolving}
+        onClose={() => setIsResolving(false)}
+      />
     </Screen>
   );
 }

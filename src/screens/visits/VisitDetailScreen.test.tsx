@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {buildParkedVisit, buildVisit} from '../../../test/factories';
 import {fillField, openScreen, pressButton, renderApp} from '../../../test/renderApp';
-import {disconnectServer} from '../../../test/startStore';
+import {advanceTime, disconnectServer} from '../../../test/startStore';
 import type {Visit} from '../../api/generated';
 
 async function renderDetail(visit: Visit) {
@@ -29,6 +29,20 @@ it('shows the entry time in the timeline', async () => {
   await renderDetail(buildVisit({state: 'inside', enteredAt: '2027-03-01T14:42:00Z'}));
 
   expect(screen.getByText('11:42')).toBeOnTheScreen();
+});
+
+it('disables Mark exit immediately after the entry', async () => {
+  await renderDetail(buildVisit({state: 'inside', enteredAt: '2027-03-01T15:00:00Z'}));
+
+  expect(screen.getByRole('button', {name: 'Mark exit'})).toBeDisabled();
+});
+
+it('enables Mark exit 3 seconds after the entry', async () => {
+  await renderDetail(buildVisit({state: 'inside', enteredAt: '2027-03-01T15:00:00Z'}));
+
+  await advanceTime(3000);
+
+  expect(screen.getByRole('button', {name: 'Mark exit'})).toBeEnabled();
 });
 
 it('hides Delete once the visitor is inside', async () => {

@@ -37,7 +37,8 @@ export function VisitDetailScreen({navigation, route}: ScreenProps<'VisitDetail'
   );
   const footer = movement ? (
     <>
-      <MovementButton visit={visit} movement={movement} />
+      {/* The key discards an entry's conflict sheet if another phone marks the entry. */}
+      <MovementButton key={`${visit.id}:${movement}`} visit={visit} movement={movement} />
       <OpenLinkedDoorButton needsParking={visit.needsParking} />
     </>
   ) : (

@@ -1,5 +1,6 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
+import {ringCall} from '../../../test/calls';
 import {buildParkedVisit, buildVisit} from '../../../test/factories';
 import {buildErrorReply} from '../../../test/InMemoryServer';
 import {fillField, openScreen, pressButton, renderApp} from '../../../test/renderApp';
@@ -43,6 +44,33 @@ describe('deny list', () => {
     expect(server.listBodies('POST /visits/:id/entry')[1]).toMatchObject({
       denyListOverrideNote: 'Police escort',
     });
+  });
+
+  it('restores the typed note after a call', async () => {
+    const app = await attemptDeniedEntry();
+    await fillField('Why are you letting them in?', 'Police escort');
+
+    await ringCall(app);
+    await pressButton('Decline');
+
+    expect(screen.getByDisplayValue('Police escort')).toBeOnTheScreen();
+  });
+
+  it('ignores a backdrop tap once a note is typed', async () => {
+    await attemptDeniedEntry();
+    await fillField('Why are you letting them in?', 'Police escort');
+
+    fireEvent(screen.getByText('Court order'), 'backdropPress');
+
+    expect(screen.getByDisplayValue('Police escort')).toBeOnTheScreen();
+  });
+
+  it('hides the sheet while another screen is on top', async () => {
+    await attemptDeniedEntry();
+
+    await openScreen('Handover');
+
+    expect(screen.queryByText('Court order', {includeHiddenElements: true})).toBeNull();
   });
 
   it('keeps the note when a parking warning follows', async () => {

@@ -1,8 +1,8 @@
 import {FormikProvider, useFormik} from 'formik';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useResolveIncidentMutation} from '../../api/generated';
+import {useResolveIncidentMutation, type Incident} from '../../api/generated';
 import {cacheIncident} from '../../store/collections/incidents';
 import {useAppDispatch} from '../../store/hooks';
 import {getErrorMessage} from '../../utils/errorMessages';
@@ -14,33 +14,43 @@ import {DiscardGuard} from '../common/DiscardGuard';
 import {Notice} from '../common/Notice';
 import {TextField} from '../common/TextField';
 
-/** Asks for the resolution note in a sheet. Closing the sheet keeps the typed note. */
-export function ResolveButton({incidentId}: {incidentId: string}): ReactElement {
+interface ResolveSheetProps {
+  incident: Incident;
+  isOpen: boolean;
+  onClose(): void;
+}
+
+/** Keep it mounted while closed: it holds the typed note. */
+export function ResolveSheet({incident, isOpen, onClose}: ResolveSheetProps): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const [resolveIncident, {error}] = useResolveIncidentMutation();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
   const form = useFormik({
     initialValues: {note: ''},
     validationSchema: buildResolutionSchema(t),
-    async onSubmit(incidentResolutionRequest) {
-      const {data} = await resolveIncident({id: incidentId, incidentResolutionRequest});
+    async onSubmit(incidentResolutionRequest, {resetForm}) {
+      const {data} = await resolveIncident({id: incident.id, incidentResolutionRequest});
       if (data) {
         dispatch(cacheIncident(data));
+        resetForm();
+        onClose();
         showToast('success', t('incidents.resolve.done'));
       }
     },
   });
 
+  const isResolvedElsewhere = incident.state === 'resolved' && !form.isSubmitting;
+
   return (
     <FormikProvider value={form}>
-      <Button label={t('incidents.resolve.action')} onPress={() => setIsSheetVisible(true)} />
-      {isSheetVisible && (
+      {isOpen && (
         <BottomSheet
           icon="check"
           tone="success"
           title={t('incidents.resolve.title')}
-          onClose={() => setIsSheetVisible(false)}>
+          hasUnsavedInput={form.dirty}
+          onClose={onClose}>
           <TextField
             name="note"
             label={t('incidents.resolve.note')}
@@ -49,15 +59,21 @@ export function ResolveButton({incidentId}: {incidentId: string}): ReactElement 
             multiline
             autoFocus
           />
-          {error && <Notice tone="danger" message={getErrorMessage(error)} />}
-          <Button
-            label={t('incidents.resolve.submit')}
-            isBusy={form.isSubmitting}
-            onPress={form.submitForm}
-          />
+          {isResolvedElsewhere ? (
+            <Notice tone="warning" message={t('incidents.resolve.alreadyResolved')} />
+          ) : (
+            <>
+              {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+              <Button
+                label={t('incidents.resolve.submit')}
+                isBusy={form.isSubmitting}
+                onPress={form.submitForm}
+              />
+            </>
+          )}
         </BottomSheet>
       )}
-      <DiscardGuard />
+      {!isResolvedElsewhere && <DiscardGuard />}
     </FormikProvider>
   );
 }
