@@ -79,3 +79,9 @@ export const FONT_FAMILIES = {
 
 /** Centers content and limits its width on a tablet. */
 export const CONTENT_WIDTH_CLASSES = 'w-full max-w-2xl self-center';
+
+/** Values of useScaledWindowWidth() below which a layout drops decorative icons or columns. */
+export const BREAKPOINTS = {narrow: 280, compact: 340};
+
+/** iOS scales text beyond 300%. Text that is already large, or does not scroll, is capped lower. */
+export const MAX_FONT_SCALES = {title: 1.4, control: 1.5, body: 2};

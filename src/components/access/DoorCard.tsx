@@ -3,8 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {AccessPoint} from '../../api/generated';
-import type {ColorName} from '../../constants/theme';
+import {BREAKPOINTS, type ColorName} from '../../constants/theme';
 import {useSiteToday} from '../../hooks/useClock';
+import {useScaledWindowWidth} from '../../hooks/useScaledWindowWidth';
 import {useAppSelector} from '../../store/hooks';
 import {selectIsOffline} from '../../store/slices/connectionSlice';
 import {ACCESS_POINT_ICONS} from '../../utils/accessEvents';
@@ -19,16 +20,19 @@ interface DoorProps {
   accessPoint: AccessPoint;
 }
 
-export const DoorCard = memo(({accessPoint}: DoorProps): ReactElement => (
-  <Card className="flex-row items-center gap-3">
-    <IconCircle icon={ACCESS_POINT_ICONS[accessPoint.type]} />
-    <View accessible className="flex-1">
-      <AppText variant="strong">{accessPoint.name}</AppText>
-      <DoorStatus accessPoint={accessPoint} />
-    </View>
-    <OpenDoorButton accessPoint={accessPoint} isCompact />
-  </Card>
-));
+export const DoorCard = memo(({accessPoint}: DoorProps): ReactElement => {
+  const hasIcon = useScaledWindowWidth() >= BREAKPOINTS.compact;
+  return (
+    <Card className="flex-row items-center gap-3">
+      {hasIcon && <IconCircle icon={ACCESS_POINT_ICONS[accessPoint.type]} />}
+      <View accessible className="flex-1">
+        <AppText variant="strong">{accessPoint.name}</AppText>
+        <DoorStatus accessPoint={accessPoint} />
+      </View>
+      <OpenDoorButton accessPoint={accessPoint} isCompact />
+    </Card>
+  );
+});
 
 function DoorStatus({accessPoint: {online, offlineSince}}: DoorProps): ReactElement {
   const {t} = useTranslation();

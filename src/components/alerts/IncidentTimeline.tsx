@@ -1,11 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import type {Incident} from '../../api/generated';
 import {useSiteToday} from '../../hooks/useClock';
 import {formatInstant} from '../../utils/siteTime';
-import {SectionTitle} from '../common/SectionTitle';
+import {Timeline} from '../common/Timeline';
 import {TintedRow} from '../common/TintedRow';
 
 export function IncidentTimeline({incident}: {incident: Incident}): ReactElement {
@@ -13,8 +12,7 @@ export function IncidentTimeline({incident}: {incident: Incident}): ReactElement
   const today = useSiteToday();
   const origin = incident.source === 'manual' ? 'reported' : 'detected';
   return (
-    <View className="gap-2">
-      <SectionTitle title={t('incidents.timeline.title')} />
+    <Timeline>
       {incident.resolvedAt !== null && (
         <TintedRow
           icon="check"
@@ -40,6 +38,6 @@ export function IncidentTimeline({incident}: {incident: Incident}): ReactElement
         detail={incident.reportedByName}
         time={formatInstant(incident.at, today)}
       />
-    </View>
+    </Timeline>
   );
 }

@@ -28,12 +28,7 @@ export function AuthLayout({title, subtitle, footer, children}: AuthLayoutProps)
           <View className="grow justify-center gap-4 py-6">
             <View className="items-center gap-1 pb-3">
               <BrandMark />
-              <AppText
-                role="heading"
-                variant="display"
-                color="accent"
-                className="pt-2 text-center"
-                maxFontSizeMultiplier={1.4}>
+              <AppText role="heading" variant="display" color="accent" className="pt-2 text-center">
                 {title}
               </AppText>
               <AppText color="secondary" className="text-center">

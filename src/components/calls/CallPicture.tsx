@@ -27,7 +27,7 @@ function PictureSource({cameraId, activeCall}: CallPictureProps): ReactElement |
       <>
         <CallVideo videoUrl={activeCall.videoUrl} />
         {activeCall.isMediaConnected && (
-          <CameraBadge hasDot tone="danger" label={t('calls.live')} />
+          <CameraBadge hasDot tone="danger" label={t('cameras.live')} />
         )}
       </>
     );

@@ -25,7 +25,7 @@ export function CallResultPanel({endedCall}: {endedCall: EndedCall}): ReactEleme
       aria-live="polite"
       className="flex-1 items-center justify-center gap-4 rounded-sheet bg-card p-6">
       <IconCircle isLarge {...APPEARANCES[result]} />
-      <AppText variant="title" className="text-center" maxFontSizeMultiplier={1.5}>
+      <AppText variant="title" className="text-center">
         {result === 'answeredElsewhere' && call.answeredByName
           ? t('calls.answeredBy', {name: call.answeredByName})
           : t(`calls.result.${result}`)}

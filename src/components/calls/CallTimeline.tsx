@@ -6,7 +6,7 @@ import {useAppSelector} from '../../store/hooks';
 import {selectTimezone} from '../../store/slices/sessionSlice';
 import {formatCallDuration} from '../../utils/callDuration';
 import {toSiteTime} from '../../utils/siteTime';
-import {SectionTitle} from '../common/SectionTitle';
+import {Timeline} from '../common/Timeline';
 import {TintedRow} from '../common/TintedRow';
 
 export function CallTimeline({call}: {call: CallLog}): ReactElement {
@@ -21,13 +21,7 @@ export function CallTimeline({call}: {call: CallLog}): ReactElement {
   }
 
   return (
-    <>
-      <SectionTitle title={t('calls.detail.timeline')} />
-      <TintedRow
-        icon="phone-ring-outline"
-        title={t('calls.detail.rang')}
-        time={formatExactTime(startedAt)}
-      />
+    <Timeline>
       {answeredAt !== null && (
         <TintedRow
           icon="phone-check-outline"
@@ -46,6 +40,11 @@ export function CallTimeline({call}: {call: CallLog}): ReactElement {
           time={formatExactTime(endedAt)}
         />
       )}
-    </>
+      <TintedRow
+        icon="phone-ring-outline"
+        title={t('calls.detail.rang')}
+        time={formatExactTime(startedAt)}
+      />
+    </Timeline>
   );
 }

@@ -31,7 +31,7 @@ export function PermissionBanner({call}: {call: IncomingCall}): ReactElement | n
           {t(`calls.unavailable.${secondDevice ? 'both' : device}`)}
         </AppText>
         <AppText variant="label" color="warning" className="underline" maxFontSizeMultiplier={1.3}>
-          {t('calls.unavailable.openSettings')}
+          {t('common.openSystemSettings')}
         </AppText>
       </View>
     </Pressable>

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {Text, type TextProps, type TextStyle} from 'react-native';
 
-import type {ColorName} from '../../constants/theme';
+import {MAX_FONT_SCALES, type ColorName} from '../../constants/theme';
 import {useTheme} from '../../providers/ThemeProvider';
 
 /** Raleway's default zero looks like the letter o. */
@@ -30,10 +30,12 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const {colors} = useTheme();
+  const isTitle = variant === 'display' || variant === 'title';
   return (
     <Text
-      className={`${VARIANT_CLASSES[variant]} ${className}`}
+      className={`min-w-0 ${VARIANT_CLASSES[variant]} ${className}`}
       style={{...LINING_NUMERALS, color: colors[color]}}
+      maxFontSizeMultiplier={isTitle ? MAX_FONT_SCALES.title : MAX_FONT_SCALES.body}
       {...textProps}
     />
   );

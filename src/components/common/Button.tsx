@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator, Pressable} from 'react-native';
 
+import {MAX_FONT_SCALES} from '../../constants/theme';
 import {useExclusiveAction} from '../../hooks/useExclusiveAction';
 import {useTheme} from '../../providers/ThemeProvider';
 import {AppText} from './AppText';
@@ -61,7 +62,12 @@ export function Button({
       {variant === 'gradient' && <BrandGradient isUnderText />}
       {hasSpinner && <ActivityIndicator color={colors[color]} />}
       {!hasSpinner && icon && <Icon name={icon} size={20} color={color} />}
-      <AppText variant="strong" color={color} className="shrink text-center">
+      <AppText
+        variant="strong"
+        color={color}
+        className="shrink text-center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.control}>
         {label}
       </AppText>
     </Pressable>

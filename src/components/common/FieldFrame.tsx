@@ -14,7 +14,7 @@ export function FieldFrame({label, error, children}: FieldFrameProps): ReactElem
       <AppText variant="label">{label}</AppText>
       {children}
       {error ? (
-        <AppText role="alert" variant="detail" color="danger">
+        <AppText role="alert" aria-live="polite" variant="detail" color="danger">
           {error}
         </AppText>
       ) : null}

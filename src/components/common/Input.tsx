@@ -1,6 +1,7 @@
 import {useState, type ReactElement, type ReactNode, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 
+import {MAX_FONT_SCALES} from '../../constants/theme';
 import {useTheme} from '../../providers/ThemeProvider';
 import {LINING_NUMERALS} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -32,8 +33,9 @@ export function Input({
     <View className={`gap-2 ${getInputBoxClasses({isInvalid, isFocused})}`}>
       {icon && <Icon name={icon} size={20} color="muted" />}
       <TextInput
-        className={`min-w-0 flex-1 py-3 pl-0 pr-3 font-raleway text-[16px] text-foreground ${inputProps.multiline ? 'min-h-24' : ''}`}
+        className={`-my-px min-w-0 flex-1 py-3 pl-0 pr-1.5 font-raleway text-[16px] text-foreground ${inputProps.multiline ? 'min-h-24' : 'min-h-12'}`}
         style={LINING_NUMERALS}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.body}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         placeholderTextColor={colors.muted}
         onFocus={event => {

@@ -1,7 +1,7 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {TONE_FILL_CLASSES, type Tone} from '../../constants/theme';
+import {MAX_FONT_SCALES, TONE_FILL_CLASSES, type Tone} from '../../constants/theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 
@@ -14,7 +14,7 @@ interface NoticeProps extends PropsWithChildren {
 export function Notice({
   tone,
   message,
-  icon = 'alert-circle-outline',
+  icon = tone === 'info' ? 'information-outline' : 'alert-circle-outline',
   children,
 }: NoticeProps): ReactElement {
   return (
@@ -22,7 +22,11 @@ export function Notice({
       aria-live="polite"
       className={`min-h-12 flex-row items-center gap-2.5 rounded-button p-3 ${TONE_FILL_CLASSES[tone]}`}>
       <Icon name={icon} size={20} color={tone} />
-      <AppText variant="label" color={tone} className="flex-1">
+      <AppText
+        variant="label"
+        color={tone}
+        className="flex-1"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.control}>
         {message}
       </AppText>
       {children}

@@ -37,12 +37,7 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" className="flex-1">
         <View className={`flex-row items-center p-1 ${CONTENT_WIDTH_CLASSES}`}>
           <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
-          <AppText
-            role="heading"
-            variant="title"
-            className="flex-1 text-center"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}>
+          <AppText role="heading" variant="title" className="flex-1 text-center" numberOfLines={1}>
             {title}
           </AppText>
           <View className="min-w-12">{headerAction}</View>

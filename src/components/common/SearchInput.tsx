@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {MAX_FONT_SCALES} from '../../constants/theme';
 import {MAX_SEARCH_LENGTH} from '../../utils/search';
 import {IconButton} from './IconButton';
 import {Input, type InputProps} from './Input';
@@ -21,6 +22,7 @@ export function SearchInput(props: SearchInputProps): ReactElement {
       autoCapitalize="none"
       autoCorrect={false}
       maxLength={MAX_SEARCH_LENGTH}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.control}
       returnKeyType="search"
       trailing={
         props.value !== '' && (

@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
-import type {Tone} from '../../constants/theme';
+import {BREAKPOINTS, type Tone} from '../../constants/theme';
+import {useScaledWindowWidth} from '../../hooks/useScaledWindowWidth';
 import {useAppSelector} from '../../store/hooks';
 import {selectConnectionStatus, type ConnectionStatus} from '../../store/slices/connectionSlice';
 import {selectProfile} from '../../store/slices/sessionSlice';
@@ -19,18 +20,15 @@ const CONNECTION_TONES: Record<ConnectionStatus, Tone> = {
   offline: 'warning',
 };
 
-/** In a narrower window the site icon would truncate the user's name. */
-const SITE_ICON_MIN_WINDOW_WIDTH = 360;
-
 export function HomeHeader(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {width} = useWindowDimensions();
+  const hasSiteIcon = useScaledWindowWidth() >= BREAKPOINTS.compact;
   const profile = useAppSelector(selectProfile);
   const connectionStatus = useAppSelector(selectConnectionStatus);
   return (
     <View className="flex-row items-center py-2 pl-4 pr-1">
-      {width >= SITE_ICON_MIN_WINDOW_WIDTH && (
+      {hasSiteIcon && (
         <View className="mr-2.5 h-11 w-11 items-center justify-center overflow-hidden rounded-full">
           <BrandGradient />
           <Icon name="office-building-outline" color="on-primary" />

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable} from 'react-native';
 
 import {useAppSelector} from '../../store/hooks';
 import {
@@ -10,8 +9,8 @@ import {
   type QueueStatus,
 } from '../../store/queue/selectors';
 import {selectQueueEntries} from '../../store/slices/queueSlice';
-import {Icon, type IconName} from '../common/Icon';
-import {Notice} from '../common/Notice';
+import type {IconName} from '../common/Icon';
+import {HomeBanner} from '../home/HomeBanner';
 
 const STATUS_ICONS: Record<Exclude<QueueStatus, 'idle'>, IconName> = {
   needsReview: 'alert-circle-outline',
@@ -32,17 +31,12 @@ export function OfflineBanner(): ReactElement | null {
   if (status === 'idle') {
     return null;
   }
-  const tone = needsReview ? 'danger' : 'warning';
-  const message = t(`offline.banner.${status}`, {count});
   return (
-    <Pressable
-      role="button"
-      aria-label={message}
+    <HomeBanner
+      icon={STATUS_ICONS[status]}
+      tone={needsReview ? 'danger' : 'warning'}
+      message={t(`offline.banner.${status}`, {count})}
       onPress={() => navigation.navigate('PendingWrites')}
-      className="mx-4 mb-2.5 active:opacity-70">
-      <Notice tone={tone} icon={STATUS_ICONS[status]} message={message}>
-        <Icon name="chevron-right" size={20} color={tone} />
-      </Notice>
-    </Pressable>
+    />
   );
 }

@@ -31,7 +31,7 @@ export const PackageCard = memo(({parcel}: {parcel: Package}): ReactElement => {
       <PackageThumbnail parcel={parcel} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <AppText variant="heading" className="shrink">
+          <AppText variant="heading" className="shrink" numberOfLines={2}>
             {t('common.unit', {label: parcel.unitLabel})}
           </AppText>
           {hasQueuedWrite ? (

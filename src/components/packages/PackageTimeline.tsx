@@ -1,19 +1,17 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import type {Package} from '../../api/generated';
 import {useSiteToday} from '../../hooks/useClock';
 import {formatInstant} from '../../utils/siteTime';
-import {SectionTitle} from '../common/SectionTitle';
+import {Timeline} from '../common/Timeline';
 import {TintedRow} from '../common/TintedRow';
 
 export function PackageTimeline({parcel}: {parcel: Package}): ReactElement {
   const {t} = useTranslation();
   const today = useSiteToday();
   return (
-    <View className="gap-2">
-      <SectionTitle title={t('packages.timeline.title')} />
+    <Timeline>
       {parcel.deliveredAt !== null && (
         <TintedRow
           icon="package-variant-closed-check"
@@ -33,6 +31,6 @@ export function PackageTimeline({parcel}: {parcel: Package}): ReactElement {
         detail={parcel.handledByName}
         time={formatInstant(parcel.receivedAt, today)}
       />
-    </View>
+    </Timeline>
   );
 }

@@ -27,7 +27,7 @@ export function PermissionRows(): ReactElement {
     'camera',
   ];
   return (
-    <View className="gap-2">
+    <View className="gap-2.5">
       {permissions.map(permission => (
         <PermissionRow key={permission} permission={permission} />
       ))}

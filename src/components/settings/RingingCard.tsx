@@ -33,7 +33,7 @@ export function RingingCard(): ReactElement {
       {!deliversInBackground && (
         <Notice
           tone="info"
-          icon="information-outline"
+
           message={t('settings.ringing.foregroundOnly')}
         />
       )}

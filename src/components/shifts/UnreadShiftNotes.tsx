@@ -1,12 +1,10 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable} from 'react-native';
 
 import {useCollectionStatus} from '../../hooks/useCollectionStatus';
 import {recentShiftNotes, selectUnreadShiftNotes} from '../../store/collections/shiftNotes';
 import {useAppSelector} from '../../store/hooks';
-import {Icon} from '../common/Icon';
-import {Notice} from '../common/Notice';
+import {HomeBanner} from '../home/HomeBanner';
 import {UnreadNotesSheet} from './UnreadNotesSheet';
 
 function UnreadNotesBanner(): ReactElement | null {
@@ -19,17 +17,12 @@ function UnreadNotesBanner(): ReactElement | null {
   }
   return (
     <>
-      <Pressable
-        role="button"
-        className="px-4 pb-2 active:opacity-70"
-        onPress={() => setIsSheetOpen(true)}>
-        <Notice
-          tone="accent"
-          icon="note-text-outline"
-          message={t('shifts.notes.unread', {count: notes.length})}>
-          <Icon name="chevron-right" size={20} color="accent" />
-        </Notice>
-      </Pressable>
+      <HomeBanner
+        icon="note-text-outline"
+        tone="accent"
+        message={t('shifts.notes.unread', {count: notes.length})}
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && <UnreadNotesSheet notes={notes} onClose={() => setIsSheetOpen(false)} />}
     </>
   );

@@ -32,6 +32,8 @@ export function UnitField(inputProps: Pick<InputProps, 'ref' | 'autoFocus'>): Re
   const options =
     selectedUnit && !matches.includes(selectedUnit) ? [selectedUnit, ...matches] : matches;
   const visibleError = touched ? error : undefined;
+  // Android draws the options in a native dialog, which does not inherit the picker's style.
+  const optionStyle = {color: colors.foreground, backgroundColor: colors.input};
 
   function changeSearch(text: string): void {
     setSearch(text);
@@ -54,19 +56,25 @@ export function UnitField(inputProps: Pick<InputProps, 'ref' | 'autoFocus'>): Re
           selectedValue={unitId}
           onValueChange={id => setValue(id)}
           dropdownIconColor={colors.foreground}
-          style={[styles.picker, {color: colors.foreground, backgroundColor: colors.input}]}
+          style={[styles.picker, optionStyle]}
           itemStyle={[styles.wheel, {color: colors.foreground}]}>
           <Picker.Item
             value=""
+            style={optionStyle}
             label={t(options.length > 0 ? 'unitField.choose' : 'unitField.noMatch')}
           />
           {options.map(unit => (
-            <Picker.Item key={unit.id} value={unit.id} label={getOptionLabel(unit)} />
+            <Picker.Item
+              key={unit.id}
+              value={unit.id}
+              style={optionStyle}
+              label={getOptionLabel(unit)}
+            />
           ))}
         </Picker>
       </View>
       {selectedUnit?.instructions ? (
-        <Notice tone="info" icon="information-outline" message={selectedUnit.instructions} />
+        <Notice tone="info" message={selectedUnit.instructions} />
       ) : null}
     </FieldFrame>
   );

@@ -1,12 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {useListAccessEventsQuery, type AccessEvent, type Visit} from '../../api/generated';
 import {useSiteToday} from '../../hooks/useClock';
 import {formatInstant} from '../../utils/siteTime';
 import {joinDetails} from '../../utils/text';
-import {SectionTitle} from '../common/SectionTitle';
+import {Timeline} from '../common/Timeline';
 import {TintedRow} from '../common/TintedRow';
 
 /** The rows come from the visit, so they show offline. Its access events add the door and user. */
@@ -21,8 +20,7 @@ export function VisitTimeline({visit}: {visit: Visit}): ReactElement {
   }
 
   return (
-    <View className="gap-2">
-      <SectionTitle title={t('visits.timeline.title')} />
+    <Timeline>
       {visit.leftAt !== null && (
         <TintedRow
           icon="logout"
@@ -47,6 +45,6 @@ export function VisitTimeline({visit}: {visit: Visit}): ReactElement {
         detail={visit.createdBy === null ? t('visits.timeline.byResident') : visit.createdByName}
         time={formatInstant(visit.registeredAt, today)}
       />
-    </View>
+    </Timeline>
   );
 }

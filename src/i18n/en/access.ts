@@ -49,8 +49,6 @@ export const access = {
   },
   detail: {
     title: 'Access event',
-    location: 'Where',
-    actor: 'Staff member',
     viewVisit: 'View visit',
     viewIncident: 'View incident',
   },

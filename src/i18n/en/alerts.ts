@@ -1,9 +1,7 @@
 export const alerts = {
   filters: {
     all: 'All',
-    incidents_zero: 'Incidents',
-    incidents_one: 'Incidents {{count}}',
-    incidents_other: 'Incidents {{count}}',
+    incidents: 'Incidents',
     calls: 'Calls',
   },
   tabLabel_one: 'Alerts, {{count}} unresolved incident',
@@ -37,7 +35,7 @@ export const incidents = {
   empty: {title: 'No incidents', message: 'Report anything the next shift should follow up.'},
   snapshot: 'Camera picture',
   snapshotCaption: 'Taken when it happened',
-  timeline: {title: 'Timeline', reported: 'Reported', detected: 'Detected'},
+  timeline: {reported: 'Reported', detected: 'Detected'},
   acknowledge: {
     action: 'Acknowledge',
     named: 'Acknowledge: {{summary}}',
@@ -56,10 +54,10 @@ export const incidents = {
   report: {
     action: 'Report incident',
     title: 'What happened',
-    titlePlaceholder: 'Water leak',
+    titlePlaceholder: 'For example, water leak',
     titleRequired: 'Say what happened.',
     location: 'Where (optional)',
-    locationPlaceholder: 'Level −1',
+    locationPlaceholder: 'For example, level −1',
     description: 'Details (optional)',
     help: 'Everyone on shift is alerted.',
     send: 'Send report',

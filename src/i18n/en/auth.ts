@@ -21,7 +21,7 @@ export const auth = {
   reset: {
     open: 'Forgot your password?',
     title: 'Reset your password',
-    help: 'We will mail you a link to choose a new password.',
+    help: 'We will email you a link to choose a new password.',
     send: 'Send link',
     sent: 'If that address has an account, a link is on its way.',
   },

@@ -3,7 +3,6 @@ export const calls = {
   testRing: 'Test ring',
   connecting: 'Connecting…',
   reconnecting: 'Reconnecting…',
-  live: 'Live',
   answer: 'Answer',
   decline: 'Decline',
   hangUp: 'Hang up',
@@ -31,7 +30,6 @@ export const calls = {
     microphone: 'No microphone access. The visitor cannot hear you.',
     camera: 'No camera access. The visitor cannot see you.',
     both: 'No microphone or camera access. The visitor cannot hear or see you.',
-    openSettings: 'Open settings',
   },
   outcome: {
     ringing: 'Ringing',
@@ -58,9 +56,7 @@ export const calls = {
   },
   detail: {
     title: 'Call',
-    timeline: 'Timeline',
     rang: 'The intercom rang',
     duration: 'Lasted {{duration}}',
-    viewCamera: 'View live camera',
   },
 };

@@ -14,6 +14,7 @@ export const common = {
   discardTitle: 'Discard what you typed?',
   discardMessage: 'It has not been saved yet.',
   keepEditing: 'Keep editing',
+  timeline: 'Timeline',
   yesterday: 'Yesterday',
   today: 'Today',
   tomorrow: 'Tomorrow',

@@ -2,7 +2,7 @@ export const settings = {
   title: 'Settings',
   role: {staff: 'Desk staff', admin: 'Administrator'},
   theme: {title: 'Appearance', system: 'Automatic', light: 'Light', dark: 'Dark'},
-  language: {title: 'Language', system: 'Phone’s', en: 'English', es: 'Español'},
+  language: {title: 'Language', system: 'Automatic', en: 'English', es: 'Español'},
   thisPhone: 'This phone',
   permissions: {
     title: 'Permissions',

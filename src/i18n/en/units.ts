@@ -16,6 +16,9 @@ export const units = {
 export const spaces = {
   state: {free: 'Free', reserved: 'Reserved', occupied: 'Occupied', overstayed: 'Overstayed'},
   total: {free: 'Free', reserved: 'Reserved', occupied: 'Occupied', overstayed: 'Overstayed'},
+  freeCount_zero: 'Full',
+  freeCount_one: '{{count}} free',
+  freeCount_other: '{{count}} free',
   next: 'Next: {{plate}} · {{time}}',
   alsoInside: '{{plate}} is also inside with this space',
   emptyTitle: 'No visitor parking',

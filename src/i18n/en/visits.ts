@@ -11,9 +11,9 @@ export const visits = {
   kind: {walkin: 'Walk-in', invitation: 'Invitation'},
   filters: {
     all: 'All',
-    expected: 'Expected {{total}}',
-    inside: 'Inside {{total}}',
-    left: 'Left {{total}}',
+    expected: 'Expected',
+    inside: 'Inside',
+    left: 'Left',
   },
   sections: {inside: 'Inside', today: 'Today', upcoming: 'Upcoming', earlier: 'Earlier'},
   entry: {
@@ -47,11 +47,10 @@ export const visits = {
       'A visit can last 24 hours at most. Mark the exit and register the visitor again.',
   },
   timeline: {
-    title: 'Timeline',
     registered: 'Registered',
     byResident: 'By the resident',
     entered: 'Entered',
-    left: 'Went out',
+    left: 'Left',
   },
   empty: {
     none: {title: 'No visits today', message: 'Visitors and residents’ invitations appear here.'},

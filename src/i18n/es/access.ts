@@ -2,7 +2,7 @@ export const access = {
   open: 'Abrir',
   openNamed: 'Abrir {{name}}',
   namedOffline: '{{name}} está sin conexión',
-  visitor: 'Visitante',
+  visitor: 'Visita',
   status: {
     online: 'En línea',
     lastKnownOnline: 'En línea en la última revisión',
@@ -50,8 +50,6 @@ export const access = {
   },
   detail: {
     title: 'Evento de acceso',
-    location: 'Lugar',
-    actor: 'Personal',
     viewVisit: 'Ver visita',
     viewIncident: 'Ver incidente',
   },

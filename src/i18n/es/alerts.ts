@@ -1,9 +1,7 @@
 export const alerts = {
   filters: {
     all: 'Todo',
-    incidents_zero: 'Incidentes',
-    incidents_one: 'Incidentes {{count}}',
-    incidents_other: 'Incidentes {{count}}',
+    incidents: 'Incidentes',
     calls: 'Llamadas',
   },
   tabLabel_one: 'Alertas, {{count}} incidente sin resolver',
@@ -23,7 +21,7 @@ export const incidents = {
   title: 'Incidente',
   kind: {
     forced_door: 'Puerta forzada',
-    deny_list_match: 'Visitante con acceso restringido',
+    deny_list_match: 'Visita con acceso restringido',
     device_offline: {
       door: 'Puerta sin conexión',
       camera: 'Cámara sin conexión',
@@ -41,7 +39,7 @@ export const incidents = {
   empty: {title: 'No hay incidentes', message: 'Reporta lo que el próximo turno deba revisar.'},
   snapshot: 'Imagen de la cámara',
   snapshotCaption: 'Tomada cuando ocurrió',
-  timeline: {title: 'Cronología', reported: 'Reportado', detected: 'Detectado'},
+  timeline: {reported: 'Reportado', detected: 'Detectado'},
   acknowledge: {
     action: 'Atender',
     named: 'Atender: {{summary}}',
@@ -60,10 +58,10 @@ export const incidents = {
   report: {
     action: 'Reportar incidente',
     title: 'Qué pasó',
-    titlePlaceholder: 'Fuga de agua',
+    titlePlaceholder: 'Por ejemplo, fuga de agua',
     titleRequired: 'Indica qué pasó.',
     location: 'Dónde (opcional)',
-    locationPlaceholder: 'Nivel −1',
+    locationPlaceholder: 'Por ejemplo, nivel −1',
     description: 'Detalles (opcional)',
     help: 'Se avisa a todo el personal de turno.',
     send: 'Enviar reporte',

@@ -3,7 +3,6 @@ export const calls = {
   testRing: 'Llamada de prueba',
   connecting: 'Conectando…',
   reconnecting: 'Reconectando…',
-  live: 'En vivo',
   answer: 'Contestar',
   decline: 'Rechazar',
   hangUp: 'Colgar',
@@ -31,7 +30,6 @@ export const calls = {
     microphone: 'Sin acceso al micrófono. La visita no te oye.',
     camera: 'Sin acceso a la cámara. La visita no te ve.',
     both: 'Sin micrófono ni cámara. La visita no te oye ni te ve.',
-    openSettings: 'Abrir ajustes',
   },
   outcome: {
     ringing: 'Sonando',
@@ -58,9 +56,7 @@ export const calls = {
   },
   detail: {
     title: 'Llamada',
-    timeline: 'Historial',
     rang: 'Sonó el citófono',
     duration: 'Duró {{duration}}',
-    viewCamera: 'Ver cámara en vivo',
   },
 };

@@ -1,7 +1,7 @@
 export const cameras = {
   live: 'En vivo',
   reconnecting: 'Reconectando',
-  offline: 'Cámara sin señal',
+  offline: 'Cámara sin conexión',
   seconds: '{{count}} s',
   thumbnailAge: 'Hace {{age}}',
   reconnect: 'Reconectar',

@@ -14,6 +14,7 @@ export const common = {
   discardTitle: '¿Descartar lo que escribiste?',
   discardMessage: 'Todavía no se ha guardado.',
   keepEditing: 'Seguir editando',
+  timeline: 'Historial',
   yesterday: 'Ayer',
   today: 'Hoy',
   tomorrow: 'Mañana',
@@ -40,7 +41,7 @@ export const home = {
 
 export const unitField = {
   label: 'Unidad',
-  search: 'Unidad o residente',
+  search: 'Unidad o nombre',
   choose: 'Elige una unidad',
   noMatch: 'Ninguna unidad coincide',
   required: 'Elige la unidad.',

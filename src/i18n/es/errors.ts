@@ -18,7 +18,7 @@ export const errors = {
   parse_error: 'El servidor no pudo leerlo. Revisa que la app esté actualizada.',
   conflict: 'Esto entra en conflicto con algo que el servidor ya tiene.',
   parking_conflict: 'No se pudo asignar un estacionamiento.',
-  deny_list_match: 'Esta persona está en la lista de acceso denegado.',
+  deny_list_match: 'Esta persona tiene el acceso restringido.',
   already_handed_over: 'Este paquete ya se entregó a otra persona.',
   invalid_image: 'La foto está dañada. Toma otra.',
   image_too_large: 'La foto es demasiado grande. Toma otra.',
@@ -28,6 +28,6 @@ export const errors = {
   call_answered: 'Otra persona ya contestó esta llamada.',
   call_ended: 'Esta llamada ya terminó.',
   not_call_participant: 'Solo quien contestó esta llamada puede hacer esto.',
-  no_linked_door: 'Este intercomunicador no tiene una puerta asociada.',
+  no_linked_door: 'Este citófono no tiene una puerta asociada.',
   unknown: 'Algo salió mal. Vuelve a intentarlo.',
 };

@@ -2,7 +2,7 @@ export const settings = {
   title: 'Ajustes',
   role: {staff: 'Conserjería', admin: 'Administración'},
   theme: {title: 'Apariencia', system: 'Automática', light: 'Clara', dark: 'Oscura'},
-  language: {title: 'Idioma', system: 'Del teléfono', en: 'English', es: 'Español'},
+  language: {title: 'Idioma', system: 'Automático', en: 'English', es: 'Español'},
   thisPhone: 'Este teléfono',
   permissions: {
     title: 'Permisos',
@@ -24,7 +24,7 @@ export const settings = {
       warning:
         'Android puede detener Lintel con la pantalla apagada. Busca Lintel en “Todas las apps” y elige “No optimizar” o “Sin restricciones”.',
     },
-    microphone: {name: 'Micrófono', warning: 'Las visitas no te escucharán por el citófono.'},
+    microphone: {name: 'Micrófono', warning: 'Las visitas no te oirán por el citófono.'},
     camera: {name: 'Cámara', warning: 'No podrás fotografiar paquetes ni escanear pases.'},
   },
   ringing: {
@@ -34,7 +34,7 @@ export const settings = {
     keepOpen: 'Deja Lintel abierto. Sonará en 10 segundos.',
     keepScreenOn: 'Mantener pantalla encendida',
     keepScreenOnHelp:
-      'Para un teléfono que queda en la recepción. No se bloqueará mientras Lintel esté abierto.',
+      'Para un teléfono que queda en conserjería. No se bloqueará mientras Lintel esté abierto.',
   },
   signOut: {
     title: '¿Terminar tu turno?',
@@ -47,11 +47,11 @@ export const settings = {
       '{{count}} cambios quedan en este teléfono y se enviarán tras el próximo inicio de sesión.',
   },
   setup: {
-    title: 'Configuración',
+    title: 'Datos del edificio',
     doors: 'Puertas y barreras',
     cameras: 'Cámaras',
     intercoms: 'Citófonos',
-    parkingSpaces: 'Estacionamientos',
+    parkingSpaces: 'Espacios de visita',
     units: 'Unidades',
     help: 'Cámbialos en la consola de administración: {{address}}.',
   },

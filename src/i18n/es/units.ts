@@ -16,6 +16,9 @@ export const units = {
 export const spaces = {
   state: {free: 'Libre', reserved: 'Reservado', occupied: 'Ocupado', overstayed: 'Excedido'},
   total: {free: 'Libres', reserved: 'Reservados', occupied: 'Ocupados', overstayed: 'Excedidos'},
+  freeCount_zero: 'Lleno',
+  freeCount_one: '{{count}} libre',
+  freeCount_other: '{{count}} libres',
   next: 'Siguiente: {{plate}} · {{time}}',
   alsoInside: '{{plate}} también está dentro con este espacio',
   emptyTitle: 'Sin estacionamiento de visitas',

@@ -11,9 +11,9 @@ export const visits = {
   kind: {walkin: 'Sin invitación', invitation: 'Invitación'},
   filters: {
     all: 'Todas',
-    expected: 'Por llegar {{total}}',
-    inside: 'Dentro {{total}}',
-    left: 'Salieron {{total}}',
+    expected: 'Por llegar',
+    inside: 'Dentro',
+    left: 'Salieron',
   },
   sections: {inside: 'Dentro', today: 'Hoy', upcoming: 'Próximas', earlier: 'Anteriores'},
   entry: {
@@ -47,7 +47,6 @@ export const visits = {
       'Una visita puede durar 24 horas como máximo. Marca la salida y regístrala de nuevo.',
   },
   timeline: {
-    title: 'Historial',
     registered: 'Registrada',
     byResident: 'Por el residente',
     entered: 'Entró',
@@ -123,5 +122,5 @@ export const denyList = {
   note: '¿Por qué la dejas entrar?',
   noteRequired: 'Escribe el motivo.',
   refuse: 'No dejar entrar',
-  override: 'Permitir e informar',
+  override: 'Permitir y reportar',
 };

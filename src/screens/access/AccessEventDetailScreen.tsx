@@ -2,13 +2,13 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useGetAccessEventQuery, type AccessEvent} from '../../api/generated';
-import {RelatedLinks} from '../../components/access/RelatedLinks';
 import {Card} from '../../components/common/Card';
+import {IconText} from '../../components/common/IconText';
 import {Notice} from '../../components/common/Notice';
 import {QueryFallback} from '../../components/common/QueryFallback';
+import {RelatedLinks} from '../../components/common/RelatedLinks';
 import {Screen} from '../../components/common/Screen';
 import {SummaryHeading} from '../../components/common/SummaryHeading';
-import {SummaryRow} from '../../components/common/SummaryRow';
 import {useSiteToday} from '../../hooks/useClock';
 import {accessEventFeed} from '../../store/collections/accessEvents';
 import {selectActiveAccessPoints} from '../../store/collections/accessPoints';
@@ -41,6 +41,10 @@ function EventDetails({event}: {event: AccessEvent}): ReactElement {
           {...describeAccessEvent(event)}
           detail={formatDayAndTime(event.at, today)}
         />
+        {accessPointName !== null && (
+          <IconText icon={ACCESS_POINT_ICONS[accessPoint?.type ?? 'door']} text={accessPointName} />
+        )}
+        {actorName !== null && <IconText icon="shield-account-outline" text={actorName} />}
         {failureReason && (
           <Notice
             tone={isUnconfirmed(failureReason) ? 'warning' : 'danger'}
@@ -48,24 +52,6 @@ function EventDetails({event}: {event: AccessEvent}): ReactElement {
           />
         )}
       </Card>
-      {accessPointName !== null && (
-        <Card>
-          <SummaryRow
-            icon={ACCESS_POINT_ICONS[accessPoint?.type ?? 'door']}
-            title={accessPointName}
-            detail={t('access.detail.location')}
-          />
-        </Card>
-      )}
-      {actorName !== null && (
-        <Card>
-          <SummaryRow
-            icon="shield-account-outline"
-            title={actorName}
-            detail={t('access.detail.actor')}
-          />
-        </Card>
-      )}
       <RelatedLinks
         incidentId={event.incidentId}
         visitId={event.visitId}

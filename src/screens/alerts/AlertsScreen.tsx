@@ -25,12 +25,13 @@ export function AlertsScreen(): ReactElement {
 
   return (
     <>
-      <View className="flex-row items-center gap-2 px-4 pb-2">
+      <View className="flex-row items-center gap-2 pb-2 pr-4">
         <View className="flex-1">
           <ChipGroup
+            isScrollable
             options={[
               {value: 'all', label: t('alerts.filters.all')},
-              {value: 'incidents', label: t('alerts.filters.incidents', {count: incidentCount})},
+              {value: 'incidents', label: t('alerts.filters.incidents'), count: incidentCount},
               {value: 'calls', label: t('alerts.filters.calls')},
             ]}
             selectedValue={filter}

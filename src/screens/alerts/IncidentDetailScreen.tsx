@@ -2,7 +2,6 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Incident} from '../../api/generated';
-import {RelatedLinks} from '../../components/access/RelatedLinks';
 import {AcknowledgeButton} from '../../components/alerts/AcknowledgeButton';
 import {IncidentSnapshot} from '../../components/alerts/IncidentSnapshot';
 import {IncidentSummaryCard} from '../../components/alerts/IncidentSummaryCard';
@@ -12,6 +11,7 @@ import {AppText} from '../../components/common/AppText';
 import {Button} from '../../components/common/Button';
 import {Card} from '../../components/common/Card';
 import {QueryFallback} from '../../components/common/QueryFallback';
+import {RelatedLinks} from '../../components/common/RelatedLinks';
 import {Screen} from '../../components/common/Screen';
 import {useIncident} from '../../hooks/useIncident';
 import type {ScreenProps} from '../../types/routes';

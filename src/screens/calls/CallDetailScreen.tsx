@@ -6,11 +6,11 @@ import {useGetCallLogQuery, type CallLog} from '../../api/generated';
 import {getCallAppearance} from '../../components/calls/callAppearance';
 import {CallTimeline} from '../../components/calls/CallTimeline';
 import {Badge} from '../../components/common/Badge';
-import {Button} from '../../components/common/Button';
 import {Card} from '../../components/common/Card';
 import {QueryFallback} from '../../components/common/QueryFallback';
+import {RelatedLinks} from '../../components/common/RelatedLinks';
 import {Screen} from '../../components/common/Screen';
-import {SummaryRow} from '../../components/common/SummaryRow';
+import {SummaryHeading} from '../../components/common/SummaryHeading';
 import {useSiteToday} from '../../hooks/useClock';
 import type {ScreenProps} from '../../types/routes';
 import {formatDayAndTime} from '../../utils/siteTime';
@@ -21,7 +21,7 @@ function CallSummaryCard({call}: {call: CallLog}): ReactElement {
   const {icon, tone, label} = getCallAppearance(call);
   return (
     <Card className="gap-3">
-      <SummaryRow
+      <SummaryHeading
         icon={icon}
         tone={tone}
         title={call.intercomName}
@@ -38,29 +38,20 @@ function CallSummaryCard({call}: {call: CallLog}): ReactElement {
   );
 }
 
-export function CallDetailScreen({navigation, route}: ScreenProps<'CallDetail'>): ReactElement {
+export function CallDetailScreen({route}: ScreenProps<'CallDetail'>): ReactElement {
   const {t} = useTranslation();
   const {
     currentData: call,
     error,
     refetch,
   } = useGetCallLogQuery({id: route.params.callId}, {refetchOnMountOrArgChange: true});
-  const cameraId = call?.cameraId;
+
   return (
-    <Screen
-      title={t('calls.detail.title')}
-      footer={
-        cameraId && (
-          <Button
-            icon="cctv"
-            label={t('calls.detail.viewCamera')}
-            onPress={() => navigation.navigate('CameraPlayer', {cameraId})}
-          />
-        )
-      }>
+    <Screen title={t('calls.detail.title')}>
       {call ? (
         <>
           <CallSummaryCard call={call} />
+          <RelatedLinks cameraId={call.cameraId} />
           <CallTimeline call={call} />
         </>
       ) : (

@@ -1,7 +1,7 @@
 import {FlashList, type ViewToken} from '@shopify/flash-list';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {Camera} from '../../api/generated';
 import {CameraTile} from '../../components/cameras/CameraTile';
@@ -53,7 +53,9 @@ export function CamerasScreen(): ReactElement {
             message={t('cameras.emptyMessage')}
           />
         ) : (
-          <QueryFallback error={status.error} onRetry={status.refetch} />
+          <View className="px-[5px]">
+            <QueryFallback error={status.error} onRetry={status.refetch} />
+          </View>
         )
       }
     />

@@ -117,14 +117,21 @@ it('edits the receiver of a queued hand-over', async () => {
   ]);
 });
 
-it('warns about the dependent writes and discards them too', async () => {
-  await enqueueWrite(createVisit);
-  await pressButton(/1 change/);
-  await pressButton('Discard');
-  await enqueueWrite(markEntry);
-  expect(screen.getByText(/1 other change depends on it/)).toBeOnTheScreen();
+describe('discarding a write that has a dependent write', () => {
+  beforeEach(async () => {
+    await enqueueWrite(createVisit);
+    await pressButton(/1 change/);
+    await pressButton('Discard');
+    await enqueueWrite(markEntry);
+  });
 
-  await pressButton('Discard change');
+  it('warns about the dependent write', () => {
+    expect(screen.getByText(/1 other change depends on it/)).toBeOnTheScreen();
+  });
 
-  expect(listQueuedKinds(app)).toEqual([]);
+  it('discards both writes', async () => {
+    await pressButton('Discard change');
+
+    expect(listQueuedKinds(app)).toEqual([]);
+  });
 });

@@ -32,7 +32,7 @@ it('keeps only the carrier after Save and add another', async () => {
   const {server} = await openNewPackage();
   await fillField('Unit or resident', '1204');
   await fillField('Carrier', 'DHL');
-  await fillField('Description', 'Small box');
+  await fillField('Description (optional)', 'Small box');
 
   await pressButton('Save and add another');
   await fillField('Unit or resident', '1204');
@@ -85,14 +85,14 @@ it.each([
   await pressButton('Scan the label');
   await fillField('Barcode text', barcode);
 
-  expect(screen.getByLabelText('Tracking number')).toHaveDisplayValue(barcode);
+  expect(screen.getByLabelText('Tracking number (optional)')).toHaveDisplayValue(barcode);
   expect(screen.getByLabelText('Carrier')).toHaveDisplayValue(expectedCarrier);
 });
 
 it('warns about a tracking number that is already pending', async () => {
   await openNewPackage({rows: {packages: [buildPackage({trackingNumber: 'AB123456'})]}});
 
-  await fillField('Tracking number', 'ab 123456');
+  await fillField('Tracking number (optional)', 'ab 123456');
 
   expect(screen.getByText(/already waiting for unit 1204/)).toBeOnTheScreen();
 });
@@ -116,7 +116,7 @@ it('reports a failed capture', async () => {
   expect(screen.getByText(/did not take the photo/)).toBeOnTheScreen();
 });
 
-it('saves the package and warns when its photo cannot be stored', async () => {
+it('warns when the photo cannot be stored', async () => {
   const {services} = await openNewPackage();
   jest.spyOn(services.photoStorage, 'savePhoto').mockRejectedValue(new Error('ENOSPC'));
   await fillField('Unit or resident', '1204');

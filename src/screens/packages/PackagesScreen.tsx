@@ -7,6 +7,7 @@ import type {Package} from '../../api/generated';
 import {ChipGroup} from '../../components/common/ChipGroup';
 import {EmptyState} from '../../components/common/EmptyState';
 import {IconButton} from '../../components/common/IconButton';
+import {ListToolbar} from '../../components/common/ListToolbar';
 import {Notice} from '../../components/common/Notice';
 import {RowList} from '../../components/common/RowList';
 import {SearchInput} from '../../components/common/SearchInput';
@@ -39,7 +40,8 @@ export function PackagesScreen(): ReactElement {
 
   const stateOptions = STATES.map(value => ({
     value,
-    label: t(`packages.filters.${value}`, {total: pendingList.packages.length}),
+    label: t(`packages.filters.${value}`),
+    count: value === 'received' ? pendingList.packages.length : undefined,
   }));
   const emptyReason = search === '' ? state : 'noMatch';
 
@@ -57,38 +59,41 @@ export function PackagesScreen(): ReactElement {
     }
   }
 
+  const offlineNotice = (
+    <View className="pb-2.5">
+      <Notice tone="info" message={t('packages.deliveredOffline')} />
+    </View>
+  );
+
   return (
     <>
-      <View className="gap-1 px-4 pb-1">
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1">
-            <SearchInput
-              placeholder={t('packages.search')}
-              value={search}
-              onChangeText={setSearch}
-            />
-          </View>
-          <ScanLabelButton label={t('packages.scanToFind')} onScan={findScannedPackage} />
-          <IconButton
-            variant="primary"
-            icon="plus"
-            label={t('packages.new')}
-            onPress={openNewPackage}
+      <ListToolbar
+        searchInput={
+          <SearchInput
+            placeholder={t('unitField.search')}
+            value={search}
+            onChangeText={setSearch}
           />
-        </View>
-        <ChipGroup options={stateOptions} selectedValue={state} onSelect={setState} />
-        {showsDelivered && isOffline && packages.length > 0 && (
-          <View className="pb-1.5">
-            <Notice
-              tone="info"
-              icon="information-outline"
-              message={t('packages.deliveredOffline')}
-            />
-          </View>
-        )}
-      </View>
+        }
+        filters={
+          <ChipGroup
+            isScrollable
+            options={stateOptions}
+            selectedValue={state}
+            onSelect={setState}
+          />
+        }>
+        <ScanLabelButton label={t('packages.scanToFind')} onScan={findScannedPackage} />
+        <IconButton
+          variant="primary"
+          icon="plus"
+          label={t('packages.new')}
+          onPress={openNewPackage}
+        />
+      </ListToolbar>
       <RowList
         key={state}
+        header={showsDelivered && isOffline && packages.length > 0 ? offlineNotice : undefined}
         items={packages}
         renderRow={renderPackage}
         status={status}

@@ -1,4 +1,4 @@
-import {useMemo, type ReactElement} from 'react';
+import {type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -8,14 +8,8 @@ import {RowList} from '../../components/common/RowList';
 import {Screen} from '../../components/common/Screen';
 import {StatTile} from '../../components/common/StatTile';
 import {SPACE_STATE_APPEARANCES, SpaceCard} from '../../components/parking/SpaceCard';
-import {useClock, useSiteToday} from '../../hooks/useClock';
-import {useCollectionStatus} from '../../hooks/useCollectionStatus';
-import {parkingSpaces} from '../../store/collections/parkingSpaces';
-import {currentVisits, selectListedVisits} from '../../store/collections/visits';
-import {useAppSelector} from '../../store/hooks';
-import {combineListStatuses} from '../../utils/listStatus';
-import {floorToMinute} from '../../utils/siteTime';
-import {listSpaceOccupancies, SPACE_STATES, type SpaceOccupancy} from '../../utils/spaceOccupancy';
+import {useSpaceOccupancies} from '../../hooks/useSpaceOccupancies';
+import {SPACE_STATES, type SpaceOccupancy} from '../../utils/spaceOccupancy';
 
 function renderSpace(space: SpaceOccupancy): ReactElement {
   return <SpaceCard space={space} />;
@@ -23,19 +17,7 @@ function renderSpace(space: SpaceOccupancy): ReactElement {
 
 export function ParkingScreen(): ReactElement {
   const {t} = useTranslation();
-  const spaces = useAppSelector(parkingSpaces.selectRows);
-  const visits = useAppSelector(selectListedVisits);
-  const status = combineListStatuses([
-    useCollectionStatus(parkingSpaces),
-    useCollectionStatus(currentVisits),
-  ]);
-  const nowMs = useClock(floorToMinute);
-  const today = useSiteToday();
-  // Without the visits, every space would appear free.
-  const occupancies = useMemo(
-    () => (status.hasData ? listSpaceOccupancies(spaces, visits, nowMs, today) : []),
-    [status.hasData, spaces, visits, nowMs, today],
-  );
+  const {occupancies, status} = useSpaceOccupancies();
 
   const summary = (
     <View className="gap-2.5 pb-4">

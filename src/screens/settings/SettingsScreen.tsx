@@ -36,7 +36,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElem
         <AppText variant="title" className="pt-2 text-center">
           {profile.name}
         </AppText>
-        <AppText variant="detail" className="text-center">
+        <AppText variant="detail" className="w-full text-center">
           {joinDetails(t(`settings.role.${profile.role}`), profile.email)}
         </AppText>
       </View>

@@ -32,7 +32,7 @@ export function SiteSetupScreen(): ReactElement {
   return (
     <Screen title={t('settings.setup.title')}>
       {counts ? (
-        <View className="flex-row flex-wrap gap-3">
+        <View className="flex-row flex-wrap gap-2.5">
           {TILES.map(({resource, icon}) => (
             <StatTile
               key={resource}

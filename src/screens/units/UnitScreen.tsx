@@ -31,7 +31,7 @@ function UnitSummary({unit}: {unit: Unit}): ReactElement {
       {unit.instructions !== '' && (
         <>
           <SectionTitle title={t('units.instructions')} />
-          <Notice tone="info" icon="information-outline" message={unit.instructions} />
+          <Notice tone="info" message={unit.instructions} />
         </>
       )}
       <SectionTitle title={t('units.residents')} />

@@ -8,10 +8,10 @@ import {Input} from '../../components/common/Input';
 import {QueryFallback} from '../../components/common/QueryFallback';
 import {Screen} from '../../components/common/Screen';
 import {Viewfinder} from '../../components/scanning/Viewfinder';
+import {UnitCard} from '../../components/units/UnitCard';
 import {MovementButton} from '../../components/visits/MovementButton';
 import {PassStatusNotice} from '../../components/visits/PassStatusNotice';
 import {VisitCard} from '../../components/visits/VisitCard';
-import {VisitUnitCard} from '../../components/visits/VisitUnitCard';
 import {useClock} from '../../hooks/useClock';
 import {usePassVisit} from '../../hooks/usePassVisit';
 import type {ScreenProps} from '../../types/routes';
@@ -104,7 +104,7 @@ function ScannedPass({visit, onEntered, onScanAnother}: ScannedPassProps): React
     <Screen title={t('pass.title')} footer={footer}>
       <PassStatusNotice visit={visit} status={status} />
       <VisitCard visit={visit} />
-      <VisitUnitCard visit={visit} />
+      <UnitCard unitId={visit.unitId} unitLabel={visit.unitLabel} />
     </Screen>
   );
 }

@@ -6,12 +6,12 @@ import {Button} from '../../components/common/Button';
 import {IconButton} from '../../components/common/IconButton';
 import {QueryFallback} from '../../components/common/QueryFallback';
 import {Screen} from '../../components/common/Screen';
+import {UnitCard} from '../../components/units/UnitCard';
 import {DeleteVisitButton} from '../../components/visits/DeleteVisitButton';
 import {MovementButton} from '../../components/visits/MovementButton';
 import {VisitorCard} from '../../components/visits/VisitorCard';
 import {VisitParkingCard} from '../../components/visits/VisitParkingCard';
 import {VisitTimeline} from '../../components/visits/VisitTimeline';
-import {VisitUnitCard} from '../../components/visits/VisitUnitCard';
 import {useVisit} from '../../hooks/useVisit';
 import type {ScreenProps} from '../../types/routes';
 import {getNextMovement} from '../../utils/visitState';
@@ -53,7 +53,7 @@ export function VisitDetailScreen({navigation, route}: ScreenProps<'VisitDetail'
   return (
     <Screen title={t('visits.detailTitle')} headerAction={editButton} footer={footer}>
       <VisitorCard visit={visit} />
-      <VisitUnitCard visit={visit} />
+      <UnitCard unitId={visit.unitId} unitLabel={visit.unitLabel} />
       {visit.needsParking && <VisitParkingCard visit={visit} />}
       {/* The key refetches the timeline's events whenever the server changes the visit. */}
       <VisitTimeline key={visit.updatedAt} visit={visit} />

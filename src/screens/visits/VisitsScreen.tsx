@@ -1,14 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import type {Visit} from '../../api/generated';
 import {ChipGroup} from '../../components/common/ChipGroup';
 import {EmptyState} from '../../components/common/EmptyState';
 import {IconButton} from '../../components/common/IconButton';
+import {ListToolbar} from '../../components/common/ListToolbar';
 import {buildSection, RowList} from '../../components/common/RowList';
 import {SearchInput} from '../../components/common/SearchInput';
+import {ParkingLink} from '../../components/parking/ParkingLink';
 import {MovementSheet, type MovementPrompt} from '../../components/visits/MovementSheet';
 import {VisitCard} from '../../components/visits/VisitCard';
 import {useVisitList} from '../../hooks/useVisitList';
@@ -32,7 +33,8 @@ export function VisitsScreen(): ReactElement {
   const allVisits = Object.values(visitsBySection).flat();
   const filterOptions = STATE_FILTERS.map(value => ({
     value,
-    label: t(`visits.filters.${value}`, {total: filterByState(allVisits, value).length}),
+    label: t(`visits.filters.${value}`),
+    count: value === 'all' ? undefined : filterByState(allVisits, value).length,
   }));
   const items = VISIT_SECTIONS.flatMap(section =>
     buildSection(
@@ -53,41 +55,28 @@ export function VisitsScreen(): ReactElement {
 
   return (
     <>
-      <View className="gap-1 px-4 pb-1">
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1">
-            <SearchInput placeholder={t('visits.search')} value={search} onChangeText={setSearch} />
-          </View>
-          <IconButton
-            variant="tinted"
-            icon="qrcode-scan"
-            label={t('pass.title')}
-            onPress={() => navigation.navigate('ScanPass')}
+      <ListToolbar
+        searchInput={
+          <SearchInput placeholder={t('visits.search')} value={search} onChangeText={setSearch} />
+        }
+        filters={
+          <ChipGroup
+            isScrollable
+            options={filterOptions}
+            selectedValue={stateFilter}
+            onSelect={setStateFilter}
           />
-          <IconButton
-            variant="primary"
-            icon="plus"
-            label={t('visits.new')}
-            onPress={openNewVisit}
-          />
-        </View>
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1">
-            <ChipGroup
-              options={filterOptions}
-              selectedValue={stateFilter}
-              onSelect={setStateFilter}
-            />
-          </View>
-          <IconButton
-            variant="link"
-            icon="alpha-p-box-outline"
-            label={t('parking.title')}
-            onPress={() => navigation.navigate('Parking')}
-          />
-        </View>
-      </View>
+        }>
+        <IconButton
+          variant="tinted"
+          icon="qrcode-scan"
+          label={t('pass.title')}
+          onPress={() => navigation.navigate('ScanPass')}
+        />
+        <IconButton variant="primary" icon="plus" label={t('visits.new')} onPress={openNewVisit} />
+      </ListToolbar>
       <RowList
+        header={search === '' ? <ParkingLink /> : undefined}
         items={items}
         renderRow={renderVisit}
         status={status}

@@ -67,13 +67,19 @@ it.each([
   },
 );
 
-it('fills the document number from an ID barcode and keeps the typed name', async () => {
-  await renderFormWithHistory();
-  await fillField('Name', 'Tomás Silva');
+describe('scanning an ID barcode that has no name', () => {
+  beforeEach(async () => {
+    await renderFormWithHistory();
+    await fillField('Name', 'Tomás Silva');
+    await pressButton('Scan ID');
+    await fillField('Barcode text', 'https://registry.example/?RUN=20347878-K');
+  });
 
-  await pressButton('Scan ID');
-  await fillField('Barcode text', 'https://registry.example/?RUN=20347878-K');
+  it('fills the document number', () => {
+    expect(screen.getByLabelText('ID document (optional)')).toHaveDisplayValue('20347878-K');
+  });
 
-  expect(screen.getByLabelText('ID document (optional)')).toHaveDisplayValue('20347878-K');
-  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tomás Silva');
+  it('keeps the typed name', () => {
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tomás Silva');
+  });
 });

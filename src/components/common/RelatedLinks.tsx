@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {selectActiveCameras} from '../../store/collections/cameras';
 import {useAppSelector} from '../../store/hooks';
-import {TintedRow} from '../common/TintedRow';
+import {TintedRow} from './TintedRow';
 
 interface RelatedLinksProps {
   cameraId?: string | null;
