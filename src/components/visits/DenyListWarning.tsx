@@ -1,7 +1,6 @@
 import {FormikProvider, type FormikContextType} from 'formik';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import * as yup from 'yup';
 
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';

@@ -12,10 +12,7 @@ import {UnitCard} from '../../components/units/UnitCard';
 import {usePackage} from '../../hooks/usePackage';
 import type {ScreenProps} from '../../types/routes';
 
-export function PackageDetailScreen({
-  navigation,
-  route,
-}: ScreenProps<'PackageDetail'>): ReactElement {
+export function PackageDetailScreen({route}: ScreenProps<'PackageDetail'>): ReactElement {
   const {t} = useTranslation();
   const {parcel, error, refetch} = usePackage(route.params.packageId);
   const [isHandingOver, setIsHandingOver] = useState(false);
