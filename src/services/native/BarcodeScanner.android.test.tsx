@@ -2,7 +2,7 @@ import {render, screen} from '@testing-library/react-native';
 import {useCameraDevice} from 'react-native-vision-camera';
 import {useBarcodeScannerOutput} from 'react-native-vision-camera-barcode-scanner';
 
-import {BarcodeScanner} from './BarcodeScanner';
+import {BarcodeScanner} from './BarcodeScanner.android';
 
 jest.mock('react-native-vision-camera', () => ({
   Camera: 'Camera',
