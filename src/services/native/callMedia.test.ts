@@ -1,4 +1,4 @@
-import {Vibration} from 'react-native';
+import {Platform, Vibration} from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import {mediaDevices, MediaStream, RTCPeerConnection} from 'react-native-webrtc';
 
@@ -13,10 +13,17 @@ jest.mock('react-native-webrtc', () => ({
 }));
 
 function buildTransceiver(kind: string) {
+  const appliedEncodings: object[] = [];
   return {
+    appliedEncodings,
     direction: 'recvonly',
     currentDirection: 'sendrecv',
-    sender: {replaceTrack: jest.fn()},
+    sender: {
+      getParameters: () => ({encodings: [{active: true}]}),
+      setParameters: async ({encodings}: {encodings: object[]}) =>
+        appliedEncodings.push(...encodings),
+      replaceTrack: jest.fn(),
+    },
     receiver: {track: {kind}},
   };
 }
@@ -152,6 +159,30 @@ describe('capture', () => {
     await capture;
 
     expect(microphoneStream.release).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('capture on Android', () => {
+  let replacedPlatform: jest.ReplaceProperty<typeof Platform.OS>;
+  beforeEach(() => {
+    replacedPlatform = jest.replaceProperty(Platform, 'OS', 'android');
+  });
+  afterEach(() => replacedPlatform.restore());
+
+  it('restarts the audio sender, which can have started before the permission was granted', async () => {
+    const {connection, audio} = openConnection();
+
+    await connection.startCapture('microphone');
+
+    expect(audio.appliedEncodings).toEqual([{active: false}, {active: true}]);
+  });
+
+  it('does not interrupt the audio sender for the camera', async () => {
+    const {connection, audio} = openConnection();
+
+    await connection.startCapture('camera');
+
+    expect(audio.appliedEncodings).toEqual([]);
   });
 });
 

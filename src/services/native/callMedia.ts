@@ -1,10 +1,11 @@
-import {Vibration} from 'react-native';
+import {Platform, Vibration} from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import {
   mediaDevices,
   MediaStream,
   RTCPeerConnection,
   type MediaStreamTrack,
+  type RTCRtpSender,
 } from 'react-native-webrtc';
 
 import type {AudioMode, CallMedia} from '../CallMedia';
@@ -17,15 +18,47 @@ const UNLIMITED_DURATION = -1;
 /** This category ignores the silent switch. */
 const IOS_RINGTONE_CATEGORY = 'playback';
 
-const nativePlatform: WebRtcPlatform = {
-  // The constructor modifies each ICE server, and the store's objects are frozen.
-  createPeerConnection: ({iceServers}) =>
-    new RTCPeerConnection({iceServers: iceServers.map(server => ({...server}))}),
-  getUserMedia: constraints => mediaDevices.getUserMedia(constraints),
-  createStream: (track: MediaStreamTrack) => new MediaStream([track]),
-  getStreamUrl: (stream: MediaStream) => stream.toURL(),
-  releaseStream: (stream: MediaStream) => stream.release(),
-};
+/**
+ * libwebrtc opens the microphone once, when the audio sender starts, even without a track. On
+ * Android that fails until RECORD_AUDIO is granted, and replaceTrack() does not retry it.
+ */
+async function restartAudioSender(peerConnection: RTCPeerConnection): Promise<void> {
+  for (const {receiver, sender} of peerConnection.getTransceivers()) {
+    if (receiver.track?.kind === 'audio') {
+      await setSenderActive(sender, false);
+      await setSenderActive(sender, true);
+    }
+  }
+}
+
+function setSenderActive(sender: RTCRtpSender, isActive: boolean): Promise<void> {
+  const parameters = sender.getParameters();
+  for (const encoding of parameters.encodings) {
+    encoding.active = isActive;
+  }
+  return sender.setParameters(parameters);
+}
+
+/** Each instance serves one connection. */
+function createNativePlatform(): WebRtcPlatform {
+  let peerConnection: RTCPeerConnection;
+  return {
+    createPeerConnection({iceServers}) {
+      // The constructor modifies each ICE server, and the store's objects are frozen.
+      peerConnection = new RTCPeerConnection({iceServers: iceServers.map(server => ({...server}))});
+      return peerConnection;
+    },
+    async getUserMedia(constraints) {
+      if (constraints.audio && Platform.OS === 'android') {
+        await restartAudioSender(peerConnection);
+      }
+      return mediaDevices.getUserMedia(constraints);
+    },
+    createStream: (track: MediaStreamTrack) => new MediaStream([track]),
+    getStreamUrl: (stream: MediaStream) => stream.toURL(),
+    releaseStream: (stream: MediaStream) => stream.release(),
+  };
+}
 
 function startAudioMode(mode: AudioMode): void {
   if (mode === 'ringing') {
@@ -54,7 +87,8 @@ function stopAudioMode(mode: AudioMode): void {
 export function createCallMedia(): CallMedia {
   let currentMode: AudioMode = 'idle';
   return {
-    createConnection: (offer, listener) => new WebRtcConnection(nativePlatform, offer, listener),
+    createConnection: (offer, listener) =>
+      new WebRtcConnection(createNativePlatform(), offer, listener),
     setAudioMode(mode) {
       if (mode !== currentMode) {
         // On iOS, stopping either mode deactivates the audio session, so it must come first.
