@@ -31,8 +31,11 @@ def delete_expired_mail() -> None:
         logger.error("Deleted %d unsent messages that reached expires_at.", row_count)
 
 
-def send_due_mail() -> None:
-    """Send up to BATCH_SIZE messages, each on its own connection so that failures are isolated."""
+def send_due_mail() -> int:
+    """Send up to BATCH_SIZE messages, each on its own connection so that failures are isolated.
+
+    Return how many messages the mail server accepted or rejected.
+    """
     mails = claim_due_mail()
     for index, mail in enumerate(mails):
         try:
@@ -43,7 +46,8 @@ def send_due_mail() -> None:
             # Each remaining message would block this worker for another EMAIL_TIMEOUT.
             for unsent_mail in mails[index:]:
                 schedule_retry(unsent_mail)
-            return
+            return index
+    return len(mails)
 
 
 @transaction.atomic

@@ -19,6 +19,12 @@ def refused_connection():
         yield open_connection
 
 
+@pytest.fixture(autouse=True)
+def enqueue_task():
+    with patch("lintel.core.tasks.enqueue_task") as mock:
+        yield mock
+
+
 def run_worker(worker_index):
     send_pending_mail()
     connection.close()
@@ -30,6 +36,30 @@ def test_sent_mail_is_deleted(db):
     send_pending_mail()
 
     assert not PendingMail.objects.exists()
+
+
+def test_full_batch_enqueues_next_batch(db, enqueue_task):
+    PendingMailFactory.create_batch(21)
+
+    send_pending_mail()
+
+    enqueue_task.assert_called_once_with(send_pending_mail)
+
+
+def test_partial_batch_enqueues_nothing(db, enqueue_task):
+    PendingMailFactory.create_batch(19)
+
+    send_pending_mail()
+
+    enqueue_task.assert_not_called()
+
+
+def test_outage_enqueues_nothing(db, refused_connection, enqueue_task):
+    PendingMailFactory.create_batch(21)
+
+    send_pending_mail()
+
+    enqueue_task.assert_not_called()
 
 
 def test_invalid_address_does_not_block_later_mail(db, mailoutbox):
