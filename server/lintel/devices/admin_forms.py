@@ -1,6 +1,7 @@
 from typing import Any
 
 import httpx
+from django.core.exceptions import ValidationError
 from django.utils.translation import gettext_lazy as _
 from unfold.widgets import UnfoldAdminPasswordWidget
 
@@ -30,7 +31,11 @@ class DeviceForm(SiteScopedForm):
         if not url or self.address_field not in self.changed_data:
             return
         try:
+            # Django runs the model's validators after clean(), too late for httpx.URL().
+            self.instance._meta.get_field(self.address_field).run_validators(url)
             resolve_device_address(httpx.URL(url).raw_host.decode(), self.site.device_networks)
+        except ValidationError as error:
+            self.add_error(self.address_field, error)
         except AddressNotAllowedError:
             message = _(
                 "This address is outside the site's device networks (%(networks)s). "

@@ -35,3 +35,9 @@ def test_address_outside_device_networks_is_rejected(site, console_client):
     response = edit_camera(console_client, site, source_url="rtsp://127.0.0.2/stream1")
 
     assert "outside the site's device networks" in get_form_errors(response)["source_url"][0]
+
+
+def test_address_with_unescaped_password_is_rejected(site, console_client):
+    response = edit_camera(console_client, site, source_url="rtsp://admin:ab#12@127.0.0.1/stream1")
+
+    assert "with no user name or password" in get_form_errors(response)["source_url"][0]

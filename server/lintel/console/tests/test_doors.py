@@ -55,6 +55,13 @@ def test_address_outside_device_networks_is_rejected(console_client):
     assert "outside the site's device networks" in get_form_errors(response)["base_url"][0]
 
 
+@pytest.mark.parametrize("base_url", ["127.0.0.1", "http://127.0.0.300", "http://127.0.0.1:8O"])
+def test_malformed_address_error_shows_expected_format(console_client, base_url):
+    response = submit_door(console_client, base_url=base_url)
+
+    assert "such as https://192.168.10.20" in get_form_errors(response)["base_url"][0]
+
+
 def test_stored_password_is_not_rendered(door, console_client):
     assert "controller-secret" not in console_client.get(get_row_url(door)).text
 
