@@ -83,6 +83,12 @@ def test_range_creates_parking_spaces(console_client):
     assert list_labels(ParkingSpace) == ["V9", "V10", "V11"]
 
 
+def test_range_keeps_space_between_prefix_and_number(console_client):
+    add_unit_range(console_client, label_prefix=" Apt ")
+
+    assert list_labels(Unit) == ["Apt 01", "Apt 02"]
+
+
 def test_range_repeats_numbers_on_each_floor(console_client):
     add_unit_range(console_client, first_floor=9, last_floor=10)
 

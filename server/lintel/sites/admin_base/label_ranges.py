@@ -33,6 +33,7 @@ class LabelRangeForm(forms.Form):
         label=_("Text before the number"),
         help_text=_("Optional. With V, numbers 1 to 3 give V1, V2 and V3."),
         required=False,
+        strip=False,
         widget=UnfoldAdminTextInputWidget,
     )
     first_number = RangeNumberField(
@@ -43,6 +44,10 @@ class LabelRangeForm(forms.Form):
     def __init__(self, *args: Any, max_label_length: int, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
         self.max_label_length = max_label_length
+
+    def clean_label_prefix(self) -> str:
+        """Keep a trailing space, which separates the text from the number in "Apt 101"."""
+        return str(self.cleaned_data["label_prefix"]).lstrip()
 
     def clean(self) -> None:
         if self.errors:
