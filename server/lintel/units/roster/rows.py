@@ -17,6 +17,8 @@ FORM_FIELDS = {
 # A spreadsheet converts a label such as 1-2 to a date, and a long phone number to a float.
 DATE_PATTERN = re.compile(r"\d{4}-\d\d-\d\d \d\d:|\d\d?/\d\d?/\d{4}$")
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
+# Such as #REF! or #NAME?. A spreadsheet evaluates a phone number that starts with + as a formula.
+FORMULA_ERROR_PATTERN = re.compile(r"#\S{3,20}[!?]")
 # Mac Roman or cp850 text that was decoded as cp1252 has symbols in place of accented letters.
 NON_ASCII_SYMBOL_PATTERN = re.compile(r"[^\w\x00-\x7f\u2018\u2019\u00b4]")
 NON_TEXT_PATTERN = re.compile(r"[\x00-\x1f\N{REPLACEMENT CHARACTER}]")
@@ -91,6 +93,10 @@ def clean_value(field: str, value: str, encoding: str) -> str:
         raise forms.ValidationError(_("This is a date. Format the column as text and retype it."))
     if SCIENTIFIC_NOTATION_PATTERN.fullmatch(value):
         raise forms.ValidationError(_("Digits were lost. Format the column as text and retype it."))
+    if FORMULA_ERROR_PATTERN.search(value):
+        raise forms.ValidationError(
+            _("This is a formula error. Format the column as text and retype it.")
+        )
     if field == "name" and has_decoding_errors(value, encoding):
         raise forms.ValidationError(_("Letters are damaged. Save the file as CSV UTF-8 or XLSX."))
     return str(FORM_FIELDS[field].clean(value))

@@ -70,6 +70,10 @@ def test_single_column_lists_units():
     assert parse_values("Unit\n101\n") == [("101", "", "", "")]
 
 
+def test_unit_can_start_with_number_sign():
+    assert parse_values("Unit\n#12-04\n") == [("#12-04", "", "", "")]
+
+
 def test_first_non_empty_phone_is_used():
     assert parse_values("Unit,Name,Phone,Mobile\n1,Asha,N/A,555\n") == [("1", "Asha", "", "555")]
 
@@ -81,6 +85,9 @@ def test_first_non_empty_phone_is_used():
         ("1,,asha@example.com,", "Name", "The name is missing"),
         ("1,Asha,asha@,", "Email", "Enter a valid email address."),
         ("1,Asha,,5.69555E+10", "Phone", "Digits were lost."),
+        ("1,Asha,,#ERROR!", "Phone", "This is a formula error."),
+        ("1,#¿NOMBRE?,,", "Name", "This is a formula error."),
+        ("#REF!,Asha,,", "Unit", "This is a formula error."),
         ("1,Nair,Asha,asha@example.com,555", "Phone", "more cells than the header"),
         (f"{'9' * 41},Asha,,", "Unit", "at most 40 characters"),
         ("0101,José Muñoz,other@example.com,", "Email", "Row 2 has the same unit and name"),
