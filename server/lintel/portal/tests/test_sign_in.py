@@ -66,6 +66,12 @@ def test_link_works_once(client, link_url):
     assert client.post(link_url).status_code == 410
 
 
+def test_used_link_opens_home_page_while_signed_in(client, link_url):
+    client.post(link_url)
+
+    assert client.get(link_url).url == "/residents/"
+
+
 def test_link_expires_after_30_minutes(client, link_url, time_machine):
     time_machine.shift(timedelta(minutes=30))
 

@@ -45,16 +45,22 @@ class ConfirmSignInView(PortalView):
     def get(self, request: HttpRequest, token: str) -> HttpResponse:
         link = find_sign_in_link(token)
         if link is None:
-            return self.render_page("link_expired", status=410)
+            return self.handle_invalid_link()
         return self.render_page("confirm_sign_in", email=link.email)
 
     def post(self, request: HttpRequest, token: str) -> HttpResponse:
         link = find_sign_in_link(token)
         if link is None or not consume_sign_in_link(link):
-            return self.render_page("link_expired", status=410)
+            return self.handle_invalid_link()
         request.session.cycle_key()
         request.session[SESSION_EMAIL_KEY] = link.email
         return redirect("portal-home")
+
+    def handle_invalid_link(self) -> HttpResponse:
+        # Residents return to the portal through the message that they signed in with.
+        if self.list_session_residents():
+            return redirect("portal-home")
+        return self.render_page("link_expired", status=410)
 
 
 class SignOutView(PortalView):
