@@ -1,5 +1,5 @@
-{% load i18n static %}<!doctype html>
-<html lang="{{ request.LANGUAGE_CODE }}">
+{% load i18n static %}{% get_current_language as language_code %}<!doctype html>
+<html lang="{{ language_code }}">
   <head>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -28,16 +28,18 @@
     </main>
     <footer>
       {% block footer %}{% endblock %}
-      <form method="post" action="{% url 'portal-language' %}">
-        {% csrf_token %}
-        <input type="hidden" name="next" value="{{ request.path }}">
-        {% get_available_languages as languages %}
-        {% for code, name in languages %}
-          {% if code != request.LANGUAGE_CODE %}
-            <button class="link" name="language" value="{{ code }}" lang="{{ code }}">{{ code|language_name_local|capfirst }}</button>
-          {% endif %}
-        {% endfor %}
-      </form>
+      {% block language_form %}
+        <form method="post" action="{% url 'portal-language' %}">
+          {% csrf_token %}
+          <input type="hidden" name="next" value="{{ request.path }}">
+          {% get_available_languages as languages %}
+          {% for code, name in languages %}
+            {% if code != language_code %}
+              <button class="link" name="language" value="{{ code }}" lang="{{ code }}">{{ code|language_name_local|capfirst }}</button>
+            {% endif %}
+          {% endfor %}
+        </form>
+      {% endblock %}
     </footer>
   </body>
 </html>

@@ -1,0 +1,1 @@
+{% extends "portal/not_found.html" %}
