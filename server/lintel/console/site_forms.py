@@ -1,6 +1,7 @@
 from typing import Any
 
 from django import forms
+from django.contrib.postgres.forms import SimpleArrayField
 from django.utils.translation import gettext_lazy as _
 from unfold.widgets import (
     UnfoldAdminEmailInputWidget,
@@ -12,7 +13,19 @@ from lintel.accounts.models import StaffUser, StaffUserManager
 from lintel.console import services
 from lintel.core.lengths import MAX_EMAIL_LENGTH, MAX_NAME_LENGTH
 from lintel.sites.models import Site
-from lintel.sites.validators import INVALID_NETWORK_MESSAGE, list_timezone_names
+from lintel.sites.validators import list_timezone_names, validate_network
+
+
+class NetworkListField(SimpleArrayField):
+    """Networks separated by commas or spaces. An error names the network instead of its index."""
+
+    def to_python(self, value: Any) -> Any:
+        networks = value.replace(",", " ").split() if isinstance(value, str) else value
+        return super().to_python(networks)
+
+    def validate(self, value: Any) -> None:
+        for network in value:
+            validate_network(network)
 
 
 class SiteForm(forms.ModelForm[Site]):
@@ -23,7 +36,7 @@ class SiteForm(forms.ModelForm[Site]):
             "timezone": UnfoldAdminSelect2Widget,
             "device_networks": UnfoldAdminTextInputWidget,
         }
-        error_messages = {"device_networks": {"item_invalid": INVALID_NETWORK_MESSAGE}}
+        field_classes = {"device_networks": NetworkListField}
         help_texts = {
             "timezone": _("The app, this console and exports show times in this zone."),
             "device_networks": _(

@@ -5,8 +5,6 @@ from functools import cache
 from django.core.exceptions import ValidationError
 from django.utils.translation import gettext_lazy as _
 
-INVALID_NETWORK_MESSAGE = _("“%(network)s” is not a network. Use a range such as 192.168.10.0/24.")
-
 
 @cache
 def list_timezone_names() -> list[str]:
@@ -26,4 +24,7 @@ def validate_network(network: str) -> None:
     try:
         ipaddress.ip_network(network)
     except ValueError as error:
-        raise ValidationError(INVALID_NETWORK_MESSAGE, params={"network": network}) from error
+        raise ValidationError(
+            _("“%(network)s” is not a network. Use a range such as 192.168.10.0/24."),
+            params={"network": network},
+        ) from error

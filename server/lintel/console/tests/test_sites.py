@@ -43,6 +43,13 @@ def test_command_accepts_site_without_device_networks():
     assert Site.objects.get().device_networks == []
 
 
+@pytest.mark.parametrize("text", ["10.1.0.0/16,10.2.0.0/16,", "10.1.0.0/16 10.2.0.0/16"])
+def test_separators_do_not_change_device_networks(text):
+    run_create_site(device_networks=text)
+
+    assert Site.objects.get().device_networks == ["10.1.0.0/16", "10.2.0.0/16"]
+
+
 def test_setting_password_signs_administrator_in(client):
     run_create_site()
     form_path = client.get(receive_password_path()).url
@@ -57,6 +64,7 @@ def test_setting_password_signs_administrator_in(client):
         ({"timezone": "Madrid"}, "--timezone: “Madrid” is not a time zone"),
         ({"timezone": "localtime"}, "--timezone: “localtime” is not a time zone"),
         ({"device_networks": "192.168.10"}, "--device-networks: .*“192.168.10” is not a network"),
+        ({"device_networks": "10.1.0.0/16;" * 4}, "--device-networks: .* is not a network"),
         ({"administrator_email": "irene"}, "--administrator-email: Enter a valid email"),
     ],
 )
