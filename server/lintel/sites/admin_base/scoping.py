@@ -50,6 +50,9 @@ class ConsoleAdmin(RolePermissionsMixin, ModelAdmin):
     show_facets = admin.ShowFacets.NEVER
     warn_unsaved_form = True
 
+    class Media:
+        js = ("sites/repeated_submit.js",)
+
     def lookup_allowed(self, lookup: str, value: str, request: HttpRequest) -> bool:
         """Allow only `list_filter`. Django accepts any column in the query string, hashes too."""
         is_listed = lookup.removesuffix("__exact") in self.list_filter
