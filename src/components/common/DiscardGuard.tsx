@@ -6,28 +6,32 @@ import {Keyboard} from 'react-native';
 
 import {ConfirmSheet} from './ConfirmSheet';
 
-/** Asks before leaving a Formik form with unsaved input. Call `resetForm` after saving it. */
+/**
+ * Asks before leaving a Formik form with unsaved input, and keeps the form open during a save so
+ * that it can show a failure. Call `resetForm` after a successful save.
+ */
 export function DiscardGuard(): ReactElement | null {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {dirty, isSubmitting} = useFormikContext();
+  const {dirty, isSubmitting, submitCount} = useFormikContext();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const [isConfirming, setIsConfirming] = useState(false);
 
-  const isGuarding = dirty && !isSubmitting;
-
-  usePreventRemove(isGuarding, ({data}) => {
+  usePreventRemove(dirty || isSubmitting, ({data}) => {
     Keyboard.dismiss();
     setBlockedAction(data.action);
+    setIsConfirming(!isSubmitting);
   });
 
-  // A fast save navigates before React renders the form's new state, so its action is blocked.
+  // The action with which a save leaves the screen is blocked too, until `resetForm`.
+  const isSaved = !dirty && submitCount === 0;
   useEffect(() => {
-    if (blockedAction !== null && !isGuarding) {
+    if (blockedAction !== null && isSaved) {
       navigation.dispatch(blockedAction);
     }
-  }, [blockedAction, isGuarding, navigation]);
+  }, [blockedAction, isSaved, navigation]);
 
-  if (blockedAction === null || !isGuarding) {
+  if (blockedAction === null || !isConfirming || isSaved) {
     return null;
   }
   return (

@@ -1,15 +1,15 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useCancelVisitMutation, type Visit} from '../../api/generated';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import {showErrorToast, showToast} from '../../utils/toast';
 import {Button} from '../common/Button';
 import {ConfirmSheet} from '../common/ConfirmSheet';
 
 export function DeleteVisitButton({visit}: {visit: Visit}): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const {closeScreen} = useScreenExit();
   const [cancelVisit] = useCancelVisitMutation();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -21,7 +21,7 @@ export function DeleteVisitButton({visit}: {visit: Visit}): ReactElement {
       return;
     }
     showToast('success', t('visits.delete.done'));
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

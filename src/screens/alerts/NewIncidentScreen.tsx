@@ -12,15 +12,16 @@ import {IconText} from '../../components/common/IconText';
 import {Notice} from '../../components/common/Notice';
 import {Screen} from '../../components/common/Screen';
 import {TextField} from '../../components/common/TextField';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import {cacheIncident} from '../../store/collections/incidents';
 import {useAppDispatch} from '../../store/hooks';
-import type {ScreenProps} from '../../types/routes';
 import {getErrorMessage, getFieldErrors} from '../../utils/errorMessages';
 import {buildReportSchema, MAX_LINE_LENGTH, MAX_NOTE_LENGTH} from '../../utils/incidentForms';
 import {showToast} from '../../utils/toast';
 
-export function NewIncidentScreen({navigation}: ScreenProps<'NewIncident'>): ReactElement {
+export function NewIncidentScreen(): ReactElement {
   const {t} = useTranslation();
+  const {replaceScreen} = useScreenExit();
   const dispatch = useAppDispatch();
   const locationInput = useRef<TextInput>(null);
   const descriptionInput = useRef<TextInput>(null);
@@ -39,7 +40,7 @@ export function NewIncidentScreen({navigation}: ScreenProps<'NewIncident'>): Rea
       dispatch(cacheIncident(result.data));
       showToast('success', t('incidents.report.done'));
       resetForm({values});
-      navigation.replace('IncidentDetail', {incidentId: id});
+      replaceScreen('IncidentDetail', {incidentId: id});
     },
   });
 

@@ -9,17 +9,16 @@ import {
   PackageWriteForm,
   VisitWriteForm,
 } from '../../components/offline/WriteForms';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {resubmitWrite} from '../../store/queue/changeEntry';
 import {selectEntry} from '../../store/queue/selectors';
 import type {Write} from '../../store/queue/types';
 import type {ScreenProps} from '../../types/routes';
 
-export function EditPendingWriteScreen({
-  navigation,
-  route,
-}: ScreenProps<'EditPendingWrite'>): ReactElement {
+export function EditPendingWriteScreen({route}: ScreenProps<'EditPendingWrite'>): ReactElement {
   const {t} = useTranslation();
+  const {closeScreen} = useScreenExit();
   const dispatch = useAppDispatch();
   const {sequence} = route.params;
   const entry = useAppSelector(state => selectEntry(state, sequence));
@@ -29,7 +28,7 @@ export function EditPendingWriteScreen({
   async function saveWrite(editedWrite: Write): Promise<ApiError | undefined> {
     const error = await dispatch(resubmitWrite(sequence, editedWrite));
     if (!error) {
-      navigation.goBack();
+      closeScreen();
     }
     return error;
   }

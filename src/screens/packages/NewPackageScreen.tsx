@@ -4,15 +4,16 @@ import {v4 as generateUuid} from 'uuid';
 
 import type {ApiError} from '../../api/errors';
 import {PackageForm} from '../../components/packages/PackageForm';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import {units} from '../../store/collections/units';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {submitNewPackage, submitPhoto} from '../../store/queue/packageWrites';
-import type {ScreenProps} from '../../types/routes';
 import {buildEmptyPackageForm, type PackageFormValues} from '../../utils/packageForm';
 import {showToast} from '../../utils/toast';
 
-export function NewPackageScreen({navigation}: ScreenProps<'NewPackage'>): ReactElement {
+export function NewPackageScreen(): ReactElement {
   const {t} = useTranslation();
+  const {closeScreen} = useScreenExit();
   const dispatch = useAppDispatch();
   const unitsById = useAppSelector(units.selectRowsById);
   // Every attempt of one form sends the same id, so a lost response cannot duplicate the package.
@@ -36,8 +37,8 @@ export function NewPackageScreen({navigation}: ScreenProps<'NewPackage'>): React
 
     if (addsAnother) {
       setDraft({id: generateUuid(), carrier: fields.carrier});
-    } else if (navigation.isFocused()) {
-      navigation.goBack();
+    } else {
+      closeScreen();
     }
   }
 

@@ -3,13 +3,15 @@ import {useTranslation} from 'react-i18next';
 
 import {useUpdateVisitMutation} from '../../api/generated';
 import {VisitForm, type SaveError, type SaveOptions} from '../../components/visits/VisitForm';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import type {ScreenProps} from '../../types/routes';
 import {pickChangedValues} from '../../utils/objects';
 import {normalizeVisitForm, type VisitFormValues} from '../../utils/visitForm';
 import {isVisitClosed} from '../../utils/visitState';
 
-export function EditVisitScreen({navigation, route}: ScreenProps<'EditVisit'>): ReactElement {
+export function EditVisitScreen({route}: ScreenProps<'EditVisit'>): ReactElement {
   const {t} = useTranslation();
+  const {closeScreen} = useScreenExit();
   const [updateVisit] = useUpdateVisitMutation();
   const {visit} = route.params;
   const initialValues = normalizeVisitForm(visit);
@@ -27,7 +29,7 @@ export function EditVisitScreen({navigation, route}: ScreenProps<'EditVisit'>): 
     if (error) {
       return error;
     }
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
-import {buildErrorReply} from '../../../test/InMemoryServer';
-import {fillField, pressButton, pressControl, renderApp} from '../../../test/renderApp';
-import {disconnectServer} from '../../../test/startStore';
+import {buildVisit} from '../../../test/factories';
+import {buildDelayedReply, buildErrorReply} from '../../../test/InMemoryServer';
+import {fillField, openScreen, pressButton, pressControl, renderApp} from '../../../test/renderApp';
+import {advanceTime, disconnectServer} from '../../../test/startStore';
 
 async function renderFilledForm() {
   const app = await renderApp();
@@ -123,4 +124,37 @@ it('asks before discarding typed input', async () => {
   await pressButton('Back');
 
   expect(screen.getByRole('heading', {name: 'Discard what you typed?'})).toBeOnTheScreen();
+});
+
+it('leaves the form after Discard', async () => {
+  await renderFilledForm();
+  await pressButton('Back');
+
+  await pressButton('Discard');
+
+  expect(screen.queryByRole('heading', {name: 'New visit'})).toBeNull();
+});
+
+it('shows the failure of a save during which Back was pressed', async () => {
+  const {server} = await renderFilledForm();
+  const conflict = buildErrorReply(409, 'parking_conflict', {parkingIssue: 'no_space'});
+  server.setReply('POST /visits', buildDelayedReply(conflict, 1000));
+  await requestParking();
+  await pressButton('Save');
+
+  await pressButton('Back');
+  await advanceTime(1000);
+
+  expect(screen.getByRole('heading', {name: 'No free space'})).toBeOnTheScreen();
+});
+
+it('keeps a screen that a notification opened during the save', async () => {
+  const {server} = await renderFilledForm();
+  server.setReply('POST /visits', buildDelayedReply({body: buildVisit()}, 1000));
+  await pressButton('Save');
+
+  await openScreen('IncidentDetail', {incidentId: 'incident-1'});
+  await advanceTime(1000);
+
+  expect(screen.getByRole('heading', {name: 'Incident'})).toBeOnTheScreen();
 });

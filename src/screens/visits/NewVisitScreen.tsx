@@ -4,6 +4,7 @@ import {v4 as generateUuid} from 'uuid';
 
 import {VisitForm, type SaveError, type SaveOptions} from '../../components/visits/VisitForm';
 import {useMarkMovement} from '../../hooks/useMarkMovement';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import {useAppDispatch} from '../../store/hooks';
 import {submitNewVisit} from '../../store/queue/visitWrites';
 import {getServerTimeMs} from '../../store/sessionThunks';
@@ -11,8 +12,9 @@ import type {ScreenProps} from '../../types/routes';
 import {buildEmptyVisitForm, type VisitFormValues} from '../../utils/visitForm';
 import {fillVisitForm} from '../../utils/visitors';
 
-export function NewVisitScreen({navigation, route}: ScreenProps<'NewVisit'>): ReactElement {
+export function NewVisitScreen({route}: ScreenProps<'NewVisit'>): ReactElement {
   const {t} = useTranslation();
+  const {replaceScreen} = useScreenExit();
   const dispatch = useAppDispatch();
   const markMovement = useMarkMovement();
   // Every attempt of this form sends the same id, so a lost response cannot duplicate the visit.
@@ -33,7 +35,7 @@ export function NewVisitScreen({navigation, route}: ScreenProps<'NewVisit'>): Re
     if (marksEntry) {
       await markMovement({id, visitorName: values.visitorName}, 'entry');
     }
-    navigation.replace('VisitDetail', {visitId: id});
+    replaceScreen('VisitDetail', {visitId: id});
   }
 
   return (

@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
 import {buildVisit, NOW} from '../../../test/factories';
+import {buildDelayedReply, buildErrorReply} from '../../../test/InMemoryServer';
 import {fillField, pressButton, renderApp} from '../../../test/renderApp';
-import {disconnectServer} from '../../../test/startStore';
+import {advanceTime, disconnectServer} from '../../../test/startStore';
 import type {Visit} from '../../api/generated';
 
 function renderWithPass(fields: Partial<Visit> = {}) {
@@ -65,4 +66,30 @@ it('marks entry for a cached pass offline', async () => {
   await pressButton('Mark entry');
 
   expect(screen.getByRole('button', {name: 'Mark exit'})).toBeOnTheScreen();
+});
+
+it('stays on Visits when the entry is confirmed after Back', async () => {
+  const {server} = await renderWithPass();
+  const reply = {body: buildVisit({state: 'inside'})};
+  server.setReply('POST /visits/:id/entry', buildDelayedReply(reply, 1000));
+  await scanBarcode();
+  await pressButton('Mark entry');
+
+  await pressButton('Back');
+  await advanceTime(1000);
+
+  expect(screen.getByRole('button', {name: 'New visit'})).toBeOnTheScreen();
+});
+
+it('warns of a deny list match that arrives after Back', async () => {
+  const {server} = await renderWithPass();
+  const reply = buildErrorReply(409, 'deny_list_match', {denyListReasons: ['Court order']});
+  server.setReply('POST /visits/:id/entry', buildDelayedReply(reply, 1000));
+  await scanBarcode();
+  await pressButton('Mark entry');
+
+  await pressButton('Back');
+  await advanceTime(1000);
+
+  expect(screen.getByText('This visitor is on the deny list.')).toBeOnTheScreen();
 });

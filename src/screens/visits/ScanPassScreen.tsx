@@ -14,11 +14,12 @@ import {PassStatusNotice} from '../../components/visits/PassStatusNotice';
 import {VisitCard} from '../../components/visits/VisitCard';
 import {useClock} from '../../hooks/useClock';
 import {usePassVisit} from '../../hooks/usePassVisit';
-import type {ScreenProps} from '../../types/routes';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import {getPassStatus, parsePassCode, parsePassQrCode} from '../../utils/passes';
 
-export function ScanPassScreen({navigation}: ScreenProps<'ScanPass'>): ReactElement {
+export function ScanPassScreen(): ReactElement {
   const {t} = useTranslation();
+  const {replaceScreen} = useScreenExit();
   const [codeText, setCodeText] = useState('');
   const passCode = parsePassCode(codeText);
   const {visit, status} = usePassVisit(passCode);
@@ -35,7 +36,7 @@ export function ScanPassScreen({navigation}: ScreenProps<'ScanPass'>): ReactElem
     return (
       <ScannedPass
         visit={visit}
-        onEntered={() => navigation.replace('VisitDetail', {visitId: visit.id})}
+        onEntered={() => replaceScreen('VisitDetail', {visitId: visit.id})}
         onScanAnother={() => setCodeText('')}
       />
     );
