@@ -9,6 +9,7 @@ import type {Services} from '../services';
 import type {AppStore} from '../store/createStore';
 import {ServicesProvider} from './ServicesProvider';
 import {ThemeProvider} from './ThemeProvider';
+import {TouchBlockerProvider} from './TouchBlockerProvider';
 
 export interface AppDependencies {
   services: Services;
@@ -26,7 +27,9 @@ export function AppProviders({
         <StoreProvider store={store}>
           <ServicesProvider value={services}>
             <I18nextProvider i18n={i18n}>
-              <ThemeProvider>{children}</ThemeProvider>
+              <ThemeProvider>
+                <TouchBlockerProvider>{children}</TouchBlockerProvider>
+              </ThemeProvider>
             </I18nextProvider>
           </ServicesProvider>
         </StoreProvider>

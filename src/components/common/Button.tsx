@@ -4,6 +4,7 @@ import {ActivityIndicator, Pressable} from 'react-native';
 import {MAX_FONT_SCALES} from '../../constants/theme';
 import {useExclusiveAction} from '../../hooks/useExclusiveAction';
 import {useTheme} from '../../providers/ThemeProvider';
+import {useBlockTouches} from '../../providers/TouchBlockerProvider';
 import {AppText} from './AppText';
 import {BrandGradient} from './BrandGradient';
 import {Icon, type IconName} from './Icon';
@@ -47,7 +48,12 @@ export function Button({
   className = '',
 }: ButtonProps): ReactElement {
   const {colors} = useTheme();
-  const {runAction, isRunning} = useExclusiveAction(onPress);
+  const blockTouches = useBlockTouches();
+  const {runAction, isRunning} = useExclusiveAction(() => {
+    // `onPress` can close a sheet or reorder a list before the second tap of a double tap.
+    blockTouches();
+    return onPress();
+  });
   const hasSpinner = isBusy || isRunning;
   const {classes, color} =
     isDisabled && !hasSpinner ? DISABLED_APPEARANCE : BUTTON_VARIANTS[variant];
