@@ -2,6 +2,7 @@ import type {TFunction} from 'i18next';
 import * as yup from 'yup';
 
 import type {Package} from '../api/generated';
+import {normalizeLine} from './text';
 import {normalizeTrackingNumber} from './trackingNumber';
 
 export const MAX_LENGTHS = {carrier: 60, description: 200, storageLocation: 60, receivedBy: 120};
@@ -30,9 +31,9 @@ export function buildEmptyPackageForm(carrier: string): PackageFormValues {
 export function normalizePackageFields(fields: PackageFields): PackageFields {
   return {
     unitId: fields.unitId,
-    carrier: fields.carrier.trim(),
-    description: fields.description.trim(),
-    storageLocation: fields.storageLocation.trim(),
+    carrier: normalizeLine(fields.carrier),
+    description: normalizeLine(fields.description),
+    storageLocation: normalizeLine(fields.storageLocation),
     trackingNumber: normalizeTrackingNumber(fields.trackingNumber),
   };
 }
@@ -43,6 +44,9 @@ export function buildPackageSchema(t: TFunction): yup.AnyObjectSchema {
 
 export function buildHandOverSchema(t: TFunction): yup.AnyObjectSchema {
   return yup.object({
-    receivedBy: yup.string().trim().required(t('packageHandOver.receiverRequired')),
+    receivedBy: yup
+      .string()
+      .transform(normalizeLine)
+      .required(t('packageHandOver.receiverRequired')),
   });
 }

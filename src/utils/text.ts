@@ -1,3 +1,11 @@
+// Soft hyphen, zero-width space, word joiner and direction marks. Emoji need U+200D, so it stays.
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
+
+/** Removes the invisible characters of pasted text, and collapses and trims its white space. */
+export function normalizeLine(text: string): string {
+  return text.replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').trim();
+}
+
 /** Joins the non-empty parts of a one-line summary. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

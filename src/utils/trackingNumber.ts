@@ -1,3 +1,5 @@
+import {normalizeLine} from './text';
+
 export const MAX_TRACKING_NUMBER_LENGTH = 64;
 const MIN_TRACKING_NUMBER_LENGTH = 6;
 
@@ -37,7 +39,7 @@ const POSTAL_CODE_PREFIX = /^420(?:(?:\d{5}|\d{9})(?=9[1-5]\d{20}$)|\d{5}$)/;
 const GS1_FIELD_SEPARATOR = '\u001d';
 
 export function normalizeTrackingNumber(text: string): string {
-  return text.replace(/\s/g, '').toUpperCase();
+  return normalizeLine(text).replaceAll(' ', '').toUpperCase();
 }
 
 /** Returns null for a label's other barcodes, such as a postal code, an address block or a URL. */

@@ -5,6 +5,7 @@ import type {Visit} from '../api/generated';
 import {HOUR_MS} from '../constants/timing';
 import {isValidPlate, MAX_PLATE_LENGTH, MIN_PLATE_LENGTH} from './plate';
 import {floorToMinute, toTimestamp} from './siteTime';
+import {normalizeLine} from './text';
 import {MAX_VISIT_DURATION_MS} from './visitState';
 
 const DEFAULT_DURATION_MS = 2 * HOUR_MS;
@@ -30,17 +31,17 @@ export function buildEmptyVisitForm(nowMs: number): VisitFormValues {
   };
 }
 
-/** Returns the form's fields of `values`, trimmed, and without a plate unless parking is on. */
+/** Returns the form's fields of `values`, normalized, and without a plate unless parking is on. */
 export function normalizeVisitForm(values: VisitFormValues): VisitFormValues {
   return {
-    visitorName: values.visitorName.trim(),
-    document: values.document.trim(),
+    visitorName: normalizeLine(values.visitorName),
+    document: normalizeLine(values.document),
     unitId: values.unitId,
-    reason: values.reason.trim(),
+    reason: normalizeLine(values.reason),
     startAt: values.startAt,
     endAt: values.endAt,
     needsParking: values.needsParking,
-    plate: values.needsParking ? values.plate.trim() : '',
+    plate: values.needsParking ? normalizeLine(values.plate) : '',
   };
 }
 
@@ -51,7 +52,7 @@ export function getDurationMs({startAt, endAt}: Pick<Visit, 'startAt' | 'endAt'>
 export function buildVisitSchema(t: TFunction): yup.AnyObjectSchema {
   const plateMessage = t('visitForm.errors.plate', {min: MIN_PLATE_LENGTH, max: MAX_PLATE_LENGTH});
   return yup.object({
-    visitorName: yup.string().trim().required(t('visitForm.errors.name')),
+    visitorName: yup.string().transform(normalizeLine).required(t('visitForm.errors.name')),
     unitId: yup.string().required(t('unitField.required')),
     endAt: yup
       .string()
@@ -62,7 +63,7 @@ export function buildVisitSchema(t: TFunction): yup.AnyObjectSchema {
         return getDurationMs(parent) <= MAX_VISIT_DURATION_MS;
       }),
     plate: yup.string().test('plate', plateMessage, (plate, {parent}) => {
-      return !parent.needsParking || isValidPlate(plate ?? '');
+      return !parent.needsParking || isValidPlate(normalizeLine(plate ?? ''));
     }),
   });
 }

@@ -8,6 +8,7 @@ import {useAppSelector} from '../../store/hooks';
 import {buildUnsentPackage} from '../../store/queue/applyPackageWrites';
 import type {CreatePackageWrite, CreateVisitWrite, HandOverWrite} from '../../store/queue/types';
 import {buildHandOverSchema, normalizePackageFields} from '../../utils/packageForm';
+import {normalizeLine} from '../../utils/text';
 import {showErrorToast} from '../../utils/toast';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
@@ -85,7 +86,7 @@ export function HandOverWriteForm({write, onSave}: WriteFormProps<HandOverWrite>
     async onSubmit(values, {resetForm}) {
       const error = await onSave({
         ...write,
-        body: {...write.body, receivedBy: values.receivedBy.trim()},
+        body: {...write.body, receivedBy: normalizeLine(values.receivedBy)},
       });
       if (error) {
         showErrorToast(error);

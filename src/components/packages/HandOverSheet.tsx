@@ -10,6 +10,7 @@ import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {submitHandOver} from '../../store/queue/packageWrites';
 import {buildHandOverSchema} from '../../utils/packageForm';
 import {listResidentNames} from '../../utils/packageList';
+import {normalizeLine} from '../../utils/text';
 import {showToast} from '../../utils/toast';
 import {BottomSheet} from '../common/BottomSheet';
 import {Button} from '../common/Button';
@@ -40,7 +41,7 @@ export function HandOverSheet({unitId, unitLabel, onClose}: HandOverSheetProps):
     initialValues: {receivedBy: ''},
     validationSchema: buildHandOverSchema(t),
     async onSubmit({receivedBy}) {
-      const name = receivedBy.trim();
+      const name = normalizeLine(receivedBy);
       const errors = await dispatch(submitHandOver(selectedPackages, name));
       if (Object.keys(errors).length > 0) {
         setErrorsById(errors);

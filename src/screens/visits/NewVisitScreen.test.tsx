@@ -37,6 +37,33 @@ it('requires a name', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Enter the visitor’s name.');
 });
 
+it('rejects a name of only invisible characters', async () => {
+  await renderFilledForm();
+  await fillField('Name', '\u200b\u200e');
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter the visitor’s name.');
+});
+
+it('accepts a plate pasted with direction marks', async () => {
+  const {server} = await renderFilledForm();
+  await requestParking('\u202aGHXW21\u202c');
+
+  await pressButton('Save');
+
+  expect(server.listBodies('POST /visits')).toMatchObject([{plate: 'GHXW21'}]);
+});
+
+it('collapses the white space of a pasted name', async () => {
+  const {server} = await renderFilledForm();
+  await fillField('Name', ' Ana\u00a0\u00a0María\tSoto\n');
+
+  await pressButton('Save');
+
+  expect(server.listBodies('POST /visits')).toMatchObject([{visitorName: 'Ana María Soto'}]);
+});
+
 it('requires a valid plate for parking', async () => {
   await renderFilledForm();
   await requestParking('A-1');
