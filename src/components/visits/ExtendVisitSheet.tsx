@@ -25,10 +25,17 @@ export function ExtendVisitSheet({visit, onClose}: {visit: Visit; onClose(): voi
       id: visit.id,
       patchedVisitFieldsRequest: {endAt, ...override},
     });
-    if (!result.error) {
-      showToast('success', t('visits.extend.done', {time: formatInstant(endAt, today)}));
-      onClose();
+    if (result.error) {
+      return;
     }
+    const time = formatInstant(endAt, today);
+    const {parkingSpaceId, parkingSpaceLabel: label} = result.data;
+    if (parkingSpaceId !== null && parkingSpaceId !== visit.parkingSpaceId) {
+      showToast('warning', t('visits.extend.doneWithNewSpace', {time, label}));
+    } else {
+      showToast('success', t('visits.extend.done', {time}));
+    }
+    onClose();
   }
 
   const choices = (

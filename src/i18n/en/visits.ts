@@ -43,6 +43,7 @@ export const visits = {
     question: 'How long is the visitor staying?',
     until: 'Until {{time}}',
     done: 'Extended until {{time}}',
+    doneWithNewSpace: 'Extended until {{time}}. The car must move to space {{label}}.',
     limitReached:
       'A visit can last 24 hours at most. Mark the exit and register the visitor again.',
   },

@@ -43,6 +43,7 @@ export const visits = {
     question: '¿Hasta cuándo se queda la visita?',
     until: 'Hasta {{time}}',
     done: 'Extendida hasta {{time}}',
+    doneWithNewSpace: 'Extendida hasta {{time}}. El vehículo debe pasar al espacio {{label}}.',
     limitReached:
       'Una visita puede durar 24 horas como máximo. Marca la salida y regístrala de nuevo.',
   },

@@ -116,6 +116,18 @@ describe('Extend', () => {
     expect(screen.getByRole('heading', {name: 'No free space'})).toBeOnTheScreen();
   });
 
+  it('says that the car must move when the longer visit gets another space', async () => {
+    const {server} = await openExtendSheet();
+    const body = buildParkedVisit({parkingSpaceId: 'space-2', parkingSpaceLabel: 'V2'});
+    server.setReply('PATCH /visits/:id', {body});
+
+    await pressButton('Until 13:00');
+
+    expect(
+      screen.getByText('Extended until 13:00. The car must move to space V2.'),
+    ).toBeOnTheScreen();
+  });
+
   it('offers no time past 24 hours', async () => {
     await openExtendSheet('2027-02-28T15:45Z');
 
