@@ -1,4 +1,4 @@
-export interface CrashIdentity {
+interface CrashIdentity {
   staffId: string;
   siteId: string | null;
 }

@@ -7,7 +7,7 @@ export type PushMessage = {type: 'call'; call: CallLog} | {type: 'alert'; alert:
 export type AlertSubject = Pick<Alert, 'subjectType' | 'subjectId'>;
 
 /** `title` and `body` are plain text. The lock screen shows them, so they hold no visitor data. */
-export interface NotificationText {
+interface NotificationText {
   id: string;
   title: string;
   body: string;
@@ -27,7 +27,7 @@ export interface AlertNotification extends NotificationText {
   isAudible: boolean;
 }
 
-export interface WarningNotification extends NotificationText {
+interface WarningNotification extends NotificationText {
   kind: 'warning';
 }
 

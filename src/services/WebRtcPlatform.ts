@@ -2,7 +2,7 @@ import type {IceCandidate, IceServer} from '../api/generated';
 
 // The part of the W3C WebRTC API that WebRtcConnection uses.
 
-export interface Track {
+interface Track {
   readonly kind: string;
   enabled: boolean;
   stop(): void;
