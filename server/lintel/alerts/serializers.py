@@ -4,7 +4,7 @@ from django.urls import reverse
 from rest_framework import serializers
 
 from lintel.alerts.models import Alert, Incident, SubjectType
-from lintel.core.fields import NullableChoiceField, OptionalTextField
+from lintel.core.fields import NullableChoiceField, OptionalTextField, RequiredTextField
 
 MAX_NOTE_LENGTH = 2000
 
@@ -80,10 +80,10 @@ class IncidentSerializer(serializers.ModelSerializer[Incident]):
 
 class NewIncidentSerializer(serializers.Serializer[Incident]):
     id = serializers.UUIDField(default=uuid.uuid4)
-    title = serializers.CharField(max_length=120)
+    title = RequiredTextField(max_length=120)
     location = OptionalTextField(max_length=120)
     description = OptionalTextField(max_length=MAX_NOTE_LENGTH)
 
 
 class IncidentResolutionSerializer(serializers.Serializer[Incident]):
-    note = serializers.CharField(max_length=MAX_NOTE_LENGTH)
+    note = RequiredTextField(max_length=MAX_NOTE_LENGTH)

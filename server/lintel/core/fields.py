@@ -7,8 +7,16 @@ from typing import Any
 from django.utils import timezone
 from rest_framework import serializers
 
+from lintel.core.validators import validate_visible_text
+
 MIN_YEAR = 2000
 MAX_YEAR = 2100
+
+
+class RequiredTextField(serializers.CharField):
+    """Text with at least one visible character."""
+
+    default_validators = [validate_visible_text]
 
 
 class OptionalTextField(serializers.CharField):

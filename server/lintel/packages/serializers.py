@@ -5,7 +5,7 @@ from typing import Any
 from rest_framework import serializers
 
 from lintel.accounts.serializers import QueuedWriteSerializer
-from lintel.core.fields import OccurredAtField, OptionalTextField
+from lintel.core.fields import OccurredAtField, OptionalTextField, RequiredTextField
 from lintel.core.lengths import MAX_NAME_LENGTH
 from lintel.packages.models import Package
 from lintel.sites.fields import SiteRelatedField
@@ -71,7 +71,7 @@ class NewPackageSerializer(QueuedWriteSerializer):
 
 
 class HandOverSerializer(QueuedWriteSerializer):
-    received_by = serializers.CharField(max_length=MAX_NAME_LENGTH)
+    received_by = RequiredTextField(max_length=MAX_NAME_LENGTH)
     delivered_at = OccurredAtField()
 
 

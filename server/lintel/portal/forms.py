@@ -12,6 +12,7 @@ from lintel.core.lengths import (
     MAX_REASON_LENGTH,
     MAX_TYPED_PLATE_LENGTH,
 )
+from lintel.core.validators import validate_visible_text
 from lintel.units.models import Resident
 from lintel.visits.models import ParkingIssue, Visit
 from lintel.visits.plates import MAX_PLATE_LENGTH, MIN_PLATE_LENGTH, is_valid_plate
@@ -44,6 +45,7 @@ class InvitationForm(forms.Form):
     visitor_name = forms.CharField(
         label=_("Visitor's name"),
         max_length=MAX_NAME_LENGTH,
+        validators=[validate_visible_text],
         widget=forms.TextInput({"autocapitalize": "words"}),
     )
     reason = forms.CharField(

@@ -2,6 +2,7 @@ import uuid
 
 from rest_framework import serializers
 
+from lintel.core.fields import RequiredTextField
 from lintel.shifts.models import MAX_NOTE_LENGTH, ShiftNote, ShiftNoteConfirmation
 
 
@@ -34,4 +35,4 @@ class ShiftNoteSerializer(serializers.ModelSerializer[ShiftNote]):
 
 class NewShiftNoteSerializer(serializers.Serializer[ShiftNote]):
     id = serializers.UUIDField(default=uuid.uuid4)
-    text = serializers.CharField(max_length=MAX_NOTE_LENGTH)
+    text = RequiredTextField(max_length=MAX_NOTE_LENGTH)

@@ -4,7 +4,7 @@ from typing import Any
 from rest_framework import serializers
 
 from lintel.accounts.serializers import QueuedWriteSerializer
-from lintel.core.fields import OccurredAtField, OptionalTextField, TimestampField
+from lintel.core.fields import OccurredAtField, OptionalTextField, RequiredTextField, TimestampField
 from lintel.core.lengths import (
     MAX_DOCUMENT_LENGTH,
     MAX_NAME_LENGTH,
@@ -59,7 +59,7 @@ class VisitSerializer(serializers.ModelSerializer[Visit]):
 
 
 class VisitFieldsSerializer(serializers.Serializer[Visit]):
-    visitor_name = serializers.CharField(max_length=MAX_NAME_LENGTH)
+    visitor_name = RequiredTextField(max_length=MAX_NAME_LENGTH)
     document = OptionalTextField(max_length=MAX_DOCUMENT_LENGTH)
     unit_id = SiteRelatedField(source="unit", queryset=Unit.objects.filter(active=True))
     reason = OptionalTextField(max_length=MAX_REASON_LENGTH)

@@ -47,6 +47,7 @@ def test_repeated_submission_creates_one_invitation(post_invitation):
     ("fields", "invalid_field"),
     [
         ({"visitor_name": " "}, "visitor_name"),
+        ({"visitor_name": "\u200b"}, "visitor_name"),
         ({"visitor_name": "a\x00"}, "visitor_name"),
         ({"start_at": "2027-03-01T09:00"}, "start_at"),
         ({"start_at": "2027-06-01T09:00"}, "start_at"),

@@ -30,6 +30,7 @@ def test_visit_of_exactly_24_hours_is_valid(post_visit):
     ("fields", "invalid_field"),
     [
         ({"visitorName": "  "}, "visitorName"),
+        ({"visitorName": "\u200b"}, "visitorName"),
         ({"visitorName": "a\x00b"}, "visitorName"),
         ({"visitorName": "x" * 121}, "visitorName"),
         ({"needsParking": True}, "plate"),
