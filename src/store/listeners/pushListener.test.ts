@@ -21,6 +21,12 @@ it('requests the notification permission at sign-in', async () => {
   expect(services.pushService.requestPermission).toHaveBeenCalledTimes(1);
 });
 
+it('requests the microphone at sign-in on a phone that rings while locked', async () => {
+  const {services} = await startStore();
+
+  expect(services.mediaPermissions.requestPermission).toHaveBeenCalledWith('microphone');
+});
+
 it('rings a call that only the push service delivers', async () => {
   const {services} = await startStore();
 

@@ -21,7 +21,7 @@ export function startPushListener(context: SiteContext): void {
   }
   // After a reboot there is no activity that could show the system's prompt.
   if (!isAppInBackground()) {
-    pushService.requestPermission();
+    requestCallPermissions(context);
   }
 
   const unsubscribe = pushService.onMessage(message => {
@@ -35,6 +35,14 @@ export function startPushListener(context: SiteContext): void {
   });
   // Its abort listener must run after unregister(), which cancels every notification.
   startSessionWarning(context);
+}
+
+async function requestCallPermissions({services}: SiteContext): Promise<void> {
+  await services.pushService.requestPermission();
+  // A call that is answered over the lock screen must not depend on a prompt.
+  if (services.pushService.deliversInBackground) {
+    await services.mediaPermissions.requestPermission('microphone');
+  }
 }
 
 /** Saves the token once the server is reachable. The server clears it at sign-out. */
