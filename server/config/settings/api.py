@@ -15,8 +15,6 @@ REST_FRAMEWORK = {
     "DEFAULT_SCHEMA_CLASS": "lintel.core.schema.ApiSchema",
     "EXCEPTION_HANDLER": "lintel.core.exception_handler.handle_exception",
     "URL_FORMAT_OVERRIDE": None,
-    # An error message can quote input that holds a lone surrogate, which UTF-8 cannot encode.
-    "UNICODE_JSON": False,
 }
 
 SPECTACULAR_SETTINGS = {

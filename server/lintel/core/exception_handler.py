@@ -40,7 +40,7 @@ def build_error_body(error: APIException) -> dict[str, Any]:
         }
     extra_fields = error.extra_fields if isinstance(error, ApiError) else {}
     detail = error.detail if isinstance(error.detail, str) else error.default_detail
-    return {"code": error.default_code, "detail": str(detail), **extra_fields}
+    return {"code": error.default_code, "detail": escape_surrogates(str(detail)), **extra_fields}
 
 
 def flatten_messages(errors: Any) -> list[str]:
@@ -49,4 +49,9 @@ def flatten_messages(errors: Any) -> list[str]:
         return flatten_messages(list(errors.values()))
     if isinstance(errors, list):
         return [message for item in errors for message in flatten_messages(item)]
-    return [str(errors)]
+    return [escape_surrogates(str(errors))]
+
+
+def escape_surrogates(message: str) -> str:
+    """`message` can quote input that holds a lone surrogate, which UTF-8 cannot encode."""
+    return message.encode(errors="backslashreplace").decode()

@@ -1,32 +1,23 @@
-from datetime import UTC, datetime
 from functools import lru_cache
 from typing import Any
 
+import orjson
 from djangorestframework_camel_case.util import camelize
 from rest_framework.renderers import JSONRenderer
-from rest_framework.utils.encoders import JSONEncoder
-
-
-class UTCJSONEncoder(JSONEncoder):
-    """Encodes timestamps in UTC.
-
-    DATETIME_FORMAT=None leaves them to the encoder, which saves a time zone lookup per field.
-    """
-
-    def default(self, value: Any) -> Any:
-        return super().default(value.astimezone(UTC) if isinstance(value, datetime) else value)
 
 
 class CamelCaseJSONRenderer(JSONRenderer):
-    """Like the renderer of djangorestframework-camel-case, but converts each distinct key once."""
+    def render(self, data: Any, *args: Any, **kwargs: Any) -> bytes:
+        return b"" if data is None else encode_json(data)
 
-    encoder_class = UTCJSONEncoder
 
-    def render(self, data: Any, *args: Any, **kwargs: Any) -> Any:
-        return super().render(camelize_keys(data), *args, **kwargs)
+def encode_json(data: Any) -> bytes:
+    """Encode `data` with camelCase keys. DATETIME_FORMAT=None leaves timestamps to orjson."""
+    return orjson.dumps(camelize_keys(data), option=orjson.OPT_UTC_Z)
 
 
 def camelize_keys(value: Any) -> Any:
+    """Like camelize(), but converts each distinct key once."""
     if isinstance(value, dict):
         return {camelize_key(key): camelize_keys(item) for key, item in value.items()}
     if isinstance(value, list):

@@ -1,13 +1,13 @@
-import json
 from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
+import orjson
 import socketio
 from django.conf import settings
 from django.db import transaction
 
-from lintel.core.renderers import CamelCaseJSONRenderer
+from lintel.core.renderers import encode_json
 from lintel.realtime.rooms import get_redis_channel, get_site_room
 
 publisher = socketio.RedisManager(
@@ -33,4 +33,4 @@ def publish_to_room(room: str, event_name: str, payload: Mapping[str, Any]) -> N
 
 def render_payload(payload: Mapping[str, Any]) -> Any:
     """Return `payload` as the HTTP API renders it: camelCase keys and JSON types only."""
-    return json.loads(CamelCaseJSONRenderer().render(payload))
+    return orjson.loads(encode_json(payload))

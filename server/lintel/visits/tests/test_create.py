@@ -50,6 +50,12 @@ def test_invalid_field_is_named_and_nothing_is_stored(post_visit, fields, invali
     assert not Visit.objects.exists()
 
 
+def test_error_message_escapes_lone_surrogate(staff_client):
+    response = staff_client.post("/visits", r'{"kind": "\ud800"}', content_type="application/json")
+
+    assert response.json()["fields"]["kind"] == [r'"\ud800" is not a valid choice.']
+
+
 def test_unit_of_other_site_is_invalid(post_visit):
     assert list(post_visit(unitId=UnitFactory().id).json()["fields"]) == ["unitId"]
 
