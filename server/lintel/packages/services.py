@@ -2,7 +2,6 @@ from dataclasses import dataclass
 from datetime import datetime
 
 from django.db import transaction
-from django.db.models import prefetch_related_objects
 from django.utils import timezone
 
 from lintel.accounts.models import StaffUser
@@ -42,8 +41,6 @@ class HandOver:
 @transaction.atomic
 def receive_package(package: Package) -> Package:
     """Store the unsaved `package` and enqueue mail to its unit's residents."""
-    # The search text and the mail both read the residents.
-    prefetch_related_objects([package.unit], "residents")
     package.search_text = build_package_search_text(package)
     package.save()
     notify_package_arrival(
@@ -84,7 +81,7 @@ def build_package_search_text(package: Package) -> str:
     return build_search_text(
         unit.label,
         unit.contact_name,
-        *[resident.name for resident in unit.residents.all()],
+        *[resident.name for resident in unit.resident_list],
         "".join(package.tracking_number.split()),
         package.carrier,
         package.description,

@@ -36,7 +36,7 @@ def notify_residents(site: Site, unit: Unit, template_name: str, context: dict[s
     """Enqueue one message per subscribed address of `unit`, in at most two queries."""
     residents_by_address = {
         resident.email.lower(): resident
-        for resident in unit.residents.all()
+        for resident in unit.resident_list
         if resident.email and resident.receives_mail
     }
     shared_context = {

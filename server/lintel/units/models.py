@@ -1,5 +1,6 @@
 from django.db import models
 from django.db.models.functions import Upper
+from django.utils.functional import cached_property
 from django.utils.translation import gettext_lazy as _
 
 from lintel.core.collations import NATURAL_COLLATION
@@ -22,9 +23,14 @@ class Unit(SiteScopedModel):
     def __str__(self) -> str:
         return self.label
 
+    @cached_property
+    def resident_list(self) -> list["Resident"]:
+        """Loaded once per instance, or for many units by a Prefetch with this `to_attr`."""
+        return list(self.residents.all())
+
     def get_contact_name(self) -> str:
         """Return `contact_name`, or the first resident's name if it is empty."""
-        return self.contact_name or next((resident.name for resident in self.residents.all()), "")
+        return self.contact_name or next((resident.name for resident in self.resident_list), "")
 
 
 class Resident(SiteScopedModel):

@@ -12,7 +12,7 @@ class ResidentSerializer(serializers.ModelSerializer[Resident]):
 
 class UnitSerializer(serializers.ModelSerializer[Unit]):
     contact_name = serializers.CharField(source="get_contact_name")
-    residents = ResidentSerializer(many=True)
+    residents = ResidentSerializer(source="resident_list", many=True)
 
     class Meta:
         model = Unit
