@@ -38,9 +38,8 @@ class AccessPointViewSet(SiteScopedViewSet[AccessPoint]):
     )
     @action(detail=True, methods=["post"], url_path="open")
     def open_access_point(self, request: Request, pk: UUID) -> Response:
-        access_point = self.get_object()
         values = self.validate_request(OpenCommandSerializer)
-        event = opening.open_access_point(access_point, actor=self.user, **values)
+        event = opening.open_access_point(pk, actor=self.user, **values)
         return Response(serialize_row(OpenResultSerializer, event))
 
     @extend_schema(

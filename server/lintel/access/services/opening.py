@@ -21,7 +21,7 @@ ABANDONED_ATTEMPT_MARGIN = timedelta(minutes=1)
 
 
 def open_access_point(
-    access_point: AccessPoint,
+    access_point_id: UUID,
     *,
     actor: StaffUser,
     event_id: UUID,
@@ -32,7 +32,7 @@ def open_access_point(
     A repeated `event_id` sends nothing and returns the stored event, which is UNCONFIRMED while
     the first request is pending.
     """
-    access_point = select_controllers().get(id=access_point.id)
+    access_point = select_controllers().get(id=access_point_id, site=actor.get_site())
     now = timezone.now()
     # Committed before the command is sent, so that a crash cannot leave an unlogged opening.
     with transaction.atomic(durable=True):

@@ -59,7 +59,7 @@ def test_opening_adds_silent_alert(post_open, capture_events):
 
 def test_opening_takes_constant_query_count(post_open, django_assert_num_queries):
     # Six of these create and release savepoints.
-    with django_assert_num_queries(13):
+    with django_assert_num_queries(12):
         post_open()
 
 

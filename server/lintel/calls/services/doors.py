@@ -12,10 +12,10 @@ def open_call_door(call: CallLog, *, actor: StaffUser, **command: Any) -> Access
     """Open the door of the call's intercom. `command` holds the values of OpenCommandSerializer."""
     if call.state == CallLog.State.ENDED:
         raise CallEndedError
-    if call.intercom.access_point is None:
+    if call.intercom.access_point_id is None:
         raise NoLinkedDoorError
 
-    event = open_access_point(call.intercom.access_point, actor=actor, **command)
+    event = open_access_point(call.intercom.access_point_id, actor=actor, **command)
     if event.result == AccessEvent.Result.OK:
         call.door_opened = True
         call.save(update_fields=["door_opened"])
