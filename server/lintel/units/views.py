@@ -7,7 +7,8 @@ from lintel.units.serializers import UnitSerializer
 
 
 class UnitViewSet(SiteScopedViewSet[Unit]):
-    queryset = Unit.objects.filter(active=True).prefetch_related(
+    # Django fills a cached_property through `to_attr`, which django-stubs reports as redefined.
+    queryset = Unit.objects.filter(active=True).prefetch_related(  # type: ignore[no-redef]
         Prefetch("residents", to_attr="resident_list")
     )
     serializer_class = UnitSerializer
