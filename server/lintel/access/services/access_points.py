@@ -15,7 +15,9 @@ AUTHENTICATION_FIELDS = {"driver", "base_url", *CREDENTIAL_FIELDS}
 
 def find_linked_access_point(site: Site, *, needs_parking: bool) -> AccessPoint | None:
     """Return the default barrier for a visit with parking, else the default door, else None."""
-    defaults = select_access_points().filter(site=site, is_default=True, active=True)
+    defaults = AccessPoint.objects.filter(site=site, is_default=True, active=True).only(
+        "name", "type"
+    )
     defaults_by_type = {access_point.type: access_point for access_point in defaults}
     barrier = defaults_by_type.get(AccessPoint.Type.BARRIER) if needs_parking else None
     return barrier or defaults_by_type.get(AccessPoint.Type.DOOR)

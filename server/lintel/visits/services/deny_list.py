@@ -2,8 +2,6 @@
 
 from dataclasses import dataclass
 
-from django.db.models import Q
-
 from lintel.accounts.models import StaffUser
 from lintel.alerts.models import Incident, SubjectType
 from lintel.alerts.services import raise_incident
@@ -11,6 +9,19 @@ from lintel.core.errors import ConflictError
 from lintel.core.search import split_search_words
 from lintel.visits.identity import build_identifier_key, split_name_parts
 from lintel.visits.models import DenyListEntry, DenyListMatch, Visit
+
+# As a queryset, this filter takes 2 ms to build and compile in every create, edit and entry.
+MATCHING_ENTRIES_QUERY = """
+    SELECT id, reason FROM visits_denylistentry
+    WHERE site_id = %(site_id)s
+      AND (unit_id IS NULL OR unit_id = %(unit_id)s)
+      AND (
+        (name_words <> '{}' AND (name_words <@ %(words)s OR name_parts <@ %(words)s))
+        OR (document_key <> '' AND document_key = %(document_key)s)
+        OR (plate_key <> '' AND plate_key = %(plate_key)s)
+      )
+    ORDER BY created_at
+"""
 
 
 @dataclass(frozen=True)
@@ -52,18 +63,14 @@ def is_new_match(visit: Visit, entry: DenyListEntry, override: DenyListOverride 
 
 
 def find_matching_entries(visit: Visit) -> list[DenyListEntry]:
-    words = split_search_words(visit.visitor_name) + split_name_parts(visit.visitor_name)
-    name_matches = Q(name_words__contained_by=words) | Q(name_parts__contained_by=words)
-    # An entry without a name has empty arrays, which every array contains.
-    visitor_matches = name_matches & ~Q(name_words=[])
-    if document_key := build_identifier_key(visit.document):
-        visitor_matches |= Q(document_key=document_key)
-    if plate_key := build_identifier_key(visit.plate):
-        visitor_matches |= Q(plate_key=plate_key)
-
-    unit_matches = Q(unit=None) | Q(unit_id=visit.unit_id)
-    entries = DenyListEntry.objects.filter(visitor_matches, unit_matches, site_id=visit.site_id)
-    return list(entries.order_by("created_at"))
+    parameters = {
+        "site_id": visit.site_id,
+        "unit_id": visit.unit_id,
+        "words": split_search_words(visit.visitor_name) + split_name_parts(visit.visitor_name),
+        "document_key": build_identifier_key(visit.document),
+        "plate_key": build_identifier_key(visit.plate),
+    }
+    return list(DenyListEntry.objects.raw(MATCHING_ENTRIES_QUERY, parameters))
 
 
 def record_matches(visit: Visit, entries: list[DenyListEntry], override: DenyListOverride) -> None:
