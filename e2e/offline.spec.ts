@@ -57,7 +57,12 @@ test('stores each write of an offline shift once, with its original time', async
   await phone.page.reload();
   await expect(phone.getButton('6 changes will be sent when you reconnect')).toBeVisible();
   const reconnectedAtMs = Date.now();
+  // The banner closes before the photo's upload ends.
+  const photoResponse = phone.page.waitForResponse(
+    response => response.request().method() === 'PUT',
+  );
   await reconnectAndReplay(phone, connection);
+  await photoResponse;
 
   const visits = await listRows(api, '/visits');
   const packages = await listRows(api, '/packages');
