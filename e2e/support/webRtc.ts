@@ -32,9 +32,9 @@ export async function suspendAnswer({page}: Phone) {
   await page.evaluate(() => {
     const release = new Promise<void>(resolve => (window.releaseAnswer = resolve));
     window.RTCPeerConnection = class extends RTCPeerConnection {
-      async setLocalDescription(description?: RTCLocalSessionDescriptionInit) {
+      async setRemoteDescription(description: RTCSessionDescriptionInit) {
+        await super.setRemoteDescription(description);
         await release;
-        return super.setLocalDescription(description);
       }
     };
   });

@@ -11,17 +11,19 @@ export interface MediaConnectionListener {
   onConnectionChange(isConnected: boolean): void;
 }
 
-export interface MediaAnswer {
-  sdp: string;
+export interface RemoteMedia {
   /** The source for CallVideo, or null if the intercom sends no video that the phone can decode. */
   videoUrl: string | null;
 }
 
 /** The audio and video of one call. */
 export interface MediaConnection {
-  createAnswer(): Promise<MediaAnswer>;
+  /** Resolves to the answer's SDP. Sends no packet to the intercom. */
+  createAnswer(): Promise<string>;
+  /** Applies the result of createAnswer(), which starts ICE and then the DTLS handshake. */
+  applyAnswer(sdp: string): Promise<RemoteMedia>;
   addRemoteCandidate(candidate: IceCandidate): void;
-  /** Starts to send `device`, after createAnswer(). Resolves to false if it cannot be captured. */
+  /** Starts to send `device`, after applyAnswer(). Resolves to false if it cannot be captured. */
   startCapture(device: CaptureDevice): Promise<boolean>;
   setMuted(isMuted: boolean): void;
   close(): void;

@@ -1,9 +1,9 @@
 import type {CallOffer, IceCandidate} from '../api/generated';
 import type {
   CaptureDevice,
-  MediaAnswer,
   MediaConnection,
   MediaConnectionListener,
+  RemoteMedia,
 } from './CallMedia';
 import type {
   CandidateEvent,
@@ -41,7 +41,7 @@ export class WebRtcConnection implements MediaConnection {
     });
   }
 
-  async createAnswer(): Promise<MediaAnswer> {
+  async createAnswer(): Promise<string> {
     await this.peerConnection.setRemoteDescription({type: 'offer', sdp: this.offer.sdp});
     // `sendrecv` lets startCapture() add a track without renegotiation. With `recvonly` video,
     // Janus also fails to deliver keyframe requests to a SIP intercom.
@@ -49,8 +49,12 @@ export class WebRtcConnection implements MediaConnection {
       transceiver.direction = 'sendrecv';
     }
     const {sdp = ''} = await this.peerConnection.createAnswer();
+    return sdp;
+  }
+
+  async applyAnswer(sdp: string): Promise<RemoteMedia> {
     await this.peerConnection.setLocalDescription({type: 'answer', sdp});
-    return {sdp, videoUrl: this.openRemoteVideo()};
+    return {videoUrl: this.openRemoteVideo()};
   }
 
   addRemoteCandidate(candidate: IceCandidate): void {

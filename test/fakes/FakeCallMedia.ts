@@ -3,9 +3,9 @@ import type {
   AudioMode,
   CallMedia,
   CaptureDevice,
-  MediaAnswer,
   MediaConnection,
   MediaConnectionListener,
+  RemoteMedia,
 } from '../../src/services/CallMedia';
 
 /** Returns the same `connection` for every call. Tests report media events through `listener`. */
@@ -13,8 +13,8 @@ export class FakeCallMedia implements CallMedia {
   audioMode: AudioMode = 'idle';
   listener: MediaConnectionListener | undefined;
   readonly connection = {
-    createAnswer: jest.fn(async (): Promise<MediaAnswer> => ({
-      sdp: 'v=0 answer',
+    createAnswer: jest.fn(async () => 'v=0 answer'),
+    applyAnswer: jest.fn(async (_sdp: string): Promise<RemoteMedia> => ({
       videoUrl: 'remote-video',
     })),
     addRemoteCandidate: jest.fn(),

@@ -62,10 +62,24 @@ function openConnection(iceServers: IceServer[] = []) {
 }
 
 describe('negotiation', () => {
-  it('returns the answer and the URL of the remote video', async () => {
+  it('returns the answer’s SDP', async () => {
     const {connection} = openConnection();
 
-    expect(await connection.createAnswer()).toEqual({sdp: 'v=0 answer', videoUrl: 'stream-tag'});
+    expect(await connection.createAnswer()).toBe('v=0 answer');
+  });
+
+  it('sets no local description, which would start ICE, before applyAnswer()', async () => {
+    const {connection, peerConnection} = openConnection();
+
+    await connection.createAnswer();
+
+    expect(peerConnection.setLocalDescription).not.toHaveBeenCalled();
+  });
+
+  it('returns the URL of the remote video', async () => {
+    const {connection} = openConnection();
+
+    expect(await connection.applyAnswer('v=0 answer')).toEqual({videoUrl: 'stream-tag'});
   });
 
   it('negotiates sendrecv video without a camera track', async () => {
@@ -80,7 +94,7 @@ describe('negotiation', () => {
     const {connection, video} = openConnection();
     video.currentDirection = 'inactive';
 
-    expect(await connection.createAnswer()).toMatchObject({videoUrl: null});
+    expect(await connection.applyAnswer('v=0 answer')).toEqual({videoUrl: null});
   });
 
   it('passes mutable copies of the ICE servers', () => {

@@ -1,4 +1,4 @@
-import type {CallOffer, IceCandidate} from '../../api/generated';
+import type {CallOffer} from '../../api/generated';
 import {REQUEST_TIMEOUT_MS, SECOND_MS} from '../../constants/timing';
 import type {CaptureDevice, MediaConnection} from '../../services/CallMedia';
 import type {PermissionStatus} from '../../services/MediaPermissions';
@@ -19,8 +19,6 @@ const RESULTS_BY_ERROR_CODE: Record<string, CallResult> = {
 export class CallSession {
   readonly connection: MediaConnection;
   private readonly refusedDevices = new Set<CaptureDevice>();
-  /** The server refuses a candidate that precedes the answer. */
-  private readonly pendingCandidates: (IceCandidate | null)[] = [];
   private isAnswerSent = false;
   private isClosed = false;
   private hasFailed = false;
@@ -33,7 +31,8 @@ export class CallSession {
     offer: CallOffer,
   ) {
     this.connection = context.services.callMedia.createConnection(offer, {
-      onLocalCandidate: candidate => this.sendCandidate(candidate),
+      onLocalCandidate: candidate =>
+        context.socket.emit('call_candidate', {callId: call.id, candidate}),
       onConnectionChange: isConnected => this.trackMediaConnection(isConnected),
     });
   }
@@ -41,19 +40,19 @@ export class CallSession {
   /** Answers before any permission prompt, so that a prompt cannot outlast the ring. */
   async answer(): Promise<void> {
     this.trackMediaConnection(false);
-    const answer = await this.connection.createAnswer();
+    const sdp = await this.connection.createAnswer();
     if (this.isClosed) {
       return;
     }
-    await this.sendAnswer(answer.sdp);
+    await this.sendAnswer(sdp);
     if (this.isClosed) {
       return;
     }
-    const {dispatch, services} = this.context;
-    dispatch(activeCallChanged({isAccepted: true, videoUrl: answer.videoUrl}));
+    await this.startMedia(sdp);
+    const {mediaPermissions} = this.context.services;
     for (const device of getCaptureDevices(this.call)) {
       if (!this.isClosed) {
-        await this.captureDevice(device, await services.mediaPermissions.requestPermission(device));
+        await this.captureDevice(device, await mediaPermissions.requestPermission(device));
       }
     }
   }
@@ -79,13 +78,11 @@ export class CallSession {
   }
 
   private async sendAnswer(sdp: string): Promise<void> {
-    const acknowledgement = this.context.socket
-      .timeout(REQUEST_TIMEOUT_MS)
-      .emitWithAck('call_answer', {callId: this.call.id, sdp});
     this.isAnswerSent = true;
-    this.pendingCandidates.forEach(candidate => this.sendCandidate(candidate));
     try {
-      const {error} = await acknowledgement;
+      const {error} = await this.context.socket
+        .timeout(REQUEST_TIMEOUT_MS)
+        .emitWithAck('call_answer', {callId: this.call.id, sdp});
       if (error) {
         this.fail(RESULTS_BY_ERROR_CODE[error.code] ?? 'connectionLost');
       }
@@ -94,11 +91,18 @@ export class CallSession {
     }
   }
 
-  private sendCandidate(candidate: IceCandidate | null): void {
-    if (this.isAnswerSent) {
-      this.context.socket.emit('call_candidate', {callId: this.call.id, candidate});
-    } else {
-      this.pendingCandidates.push(candidate);
+  /**
+   * Must follow the server's acceptance of `answerSdp`. Every ringing phone holds the same offer,
+   * and DTLS packets from a second phone make the intercom's handshake fail.
+   */
+  private async startMedia(answerSdp: string): Promise<void> {
+    try {
+      const {videoUrl} = await this.connection.applyAnswer(answerSdp);
+      if (!this.isClosed) {
+        this.context.dispatch(activeCallChanged({isAccepted: true, videoUrl}));
+      }
+    } catch {
+      this.fail('mediaFailed');
     }
   }
 
