@@ -59,3 +59,14 @@ test('admits a returning visitor with three taps and three letters', async ({pho
     {visitorName: 'Mateo Díaz', unitLabel: '1204', state: 'inside'},
   ]);
 });
+
+test('mails the resident when the visitor enters', async ({api, site, simulator}) => {
+  const unit = site.units['1204'];
+  const visit = await createVisit(api, site);
+
+  await api.post(`/visits/${visit.id}/entry`);
+
+  expect(await waitForMailLinks(simulator, unit.residentEmail)).toContain(
+    `${SERVER_URL}/residents/units/${unit.id}/`,
+  );
+});

@@ -44,6 +44,9 @@ CELERY_BEAT_SCHEDULE = {
     "raise-overstay-alerts": build_interval_entry(
         "lintel.visits.tasks.raise_overstay_alerts", timedelta(minutes=1)
     ),
+    "enqueue-entry-mail": build_interval_entry(
+        "lintel.visits.tasks.enqueue_entry_mail", timedelta(seconds=3)
+    ),
     "send-pending-mail": build_interval_entry(
         "lintel.core.tasks.send_pending_mail", timedelta(seconds=3)
     ),

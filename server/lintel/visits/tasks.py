@@ -1,6 +1,11 @@
 from celery import shared_task
 
-from lintel.visits.services import overstay
+from lintel.visits.services import entry_mail, overstay
+
+
+@shared_task
+def enqueue_entry_mail() -> None:
+    entry_mail.enqueue_entry_mail()
 
 
 @shared_task

@@ -55,6 +55,7 @@ class Visit(SiteScopedModel):
     state = models.CharField(_("state"), max_length=12, choices=State, default=State.EXPECTED)
     entered_at = models.DateTimeField(_("entry time"), null=True)
     left_at = models.DateTimeField(_("exit time"), null=True)
+    is_entry_mail_pending = models.BooleanField(default=False, editable=False)
     is_overstay_alerted = models.BooleanField(default=False, editable=False)
 
     needs_parking = models.BooleanField(_("needs parking"), default=False)
@@ -95,6 +96,11 @@ class Visit(SiteScopedModel):
             GinIndex(fields=["search_text"], opclasses=["gin_trgm_ops"], name="visit_search"),
             models.Index(fields=["unit", "-current_until"], name="visit_of_unit"),
             models.Index(fields=["end_at"], condition=Q(state="inside"), name="visit_inside"),
+            models.Index(
+                fields=["id"],
+                condition=Q(is_entry_mail_pending=True),
+                name="visit_entry_mail_pending",
+            ),
         ]
         constraints = [
             models.CheckConstraint(

@@ -10,7 +10,6 @@ from lintel.access.models import AccessEvent
 from lintel.access.services.access_points import find_linked_access_point
 from lintel.access.services.events import record_access_event
 from lintel.accounts.models import StaffUser
-from lintel.units.mail import notify_visitor_entry
 from lintel.visits.models import Visit
 from lintel.visits.services.deny_list import DenyListOverride, enforce_deny_list
 from lintel.visits.services.parking import release_parking_space
@@ -29,8 +28,7 @@ class Movement:
 def mark_entry(
     visit_id: UUID, movement: Movement, deny_list_override: DenyListOverride | None = None
 ) -> Visit:
-    site = movement.sent_by.get_site()
-    visit = lock_visit(visit_id, site)
+    visit = lock_visit(visit_id, movement.sent_by.get_site())
     precedes_exit = visit.left_at is not None and movement.at < visit.left_at
     if visit.state == Visit.State.INSIDE or precedes_exit:
         return visit
@@ -39,9 +37,9 @@ def mark_entry(
 
     visit.state = Visit.State.INSIDE
     visit.entered_at = movement.at
+    visit.is_entry_mail_pending = True
     save_visit(visit)
     record_movement(visit, AccessEvent.Kind.VISITOR_ENTRY, movement)
-    notify_visitor_entry(site, visit.unit, visitor_name=visit.visitor_name, at=movement.at)
     return visit
 
 
