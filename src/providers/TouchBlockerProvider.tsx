@@ -14,6 +14,7 @@ import {View} from 'react-native';
 const BLOCK_DURATION_MS = 400;
 
 const BlockTouchesContext = createContext(() => {});
+const IsBlockingContext = createContext(false);
 
 /**
  * Returns a function that makes the app ignore touches for BLOCK_DURATION_MS. Call it when a tap
@@ -21,6 +22,15 @@ const BlockTouchesContext = createContext(() => {});
  */
 export function useBlockTouches(): () => void {
   return useContext(BlockTouchesContext);
+}
+
+/** Covers its parent while touches are blocked. A native modal needs its own. */
+export function TouchBlocker(): ReactElement | null {
+  const isBlocking = useContext(IsBlockingContext);
+  if (!isBlocking) {
+    return null;
+  }
+  return <View testID="touch-blocker" collapsable={false} className="absolute inset-0" />;
 }
 
 export function TouchBlockerProvider({children}: PropsWithChildren): ReactElement {
@@ -37,10 +47,10 @@ export function TouchBlockerProvider({children}: PropsWithChildren): ReactElemen
 
   return (
     <BlockTouchesContext value={blockTouches}>
-      {children}
-      {isBlocking && (
-        <View testID="touch-blocker" collapsable={false} className="absolute inset-0" />
-      )}
+      <IsBlockingContext value={isBlocking}>
+        {children}
+        <TouchBlocker />
+      </IsBlockingContext>
     </BlockTouchesContext>
   );
 }

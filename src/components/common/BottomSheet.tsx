@@ -7,6 +7,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CONTENT_WIDTH_CLASSES, type Tone} from '../../constants/theme';
 import {useCanShowModal} from '../../hooks/useCanShowModal';
 import {ThemeScope, useTheme} from '../../providers/ThemeProvider';
+import {TouchBlocker} from '../../providers/TouchBlockerProvider';
 import {AppText} from './AppText';
 import type {IconName} from './Icon';
 import {IconButton} from './IconButton';
@@ -70,6 +71,7 @@ export function BottomSheet({
           </ScrollView>
         </ThemeScope>
       </KeyboardAvoidingView>
+      <TouchBlocker />
     </Modal>
   );
 }

@@ -1,4 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
+import {Modal} from 'react-native';
 
 import {ringCall} from '../../../test/calls';
 import {buildParkedVisit, buildVisit} from '../../../test/factories';
@@ -26,6 +27,12 @@ describe('deny list', () => {
     await attemptDeniedEntry();
 
     expect(screen.getByText('Court order')).toBeOnTheScreen();
+  });
+
+  it('blocks the second tap of a double tap, which would dismiss the warning', async () => {
+    await attemptDeniedEntry();
+
+    expect(within(screen.UNSAFE_getByType(Modal)).getByTestId('touch-blocker')).toBeOnTheScreen();
   });
 
   it('requires a note for an override', async () => {
