@@ -2,6 +2,7 @@ import {listRows} from './support/api';
 import {expect, test} from './support/fixtures';
 import {createPackage, fillNewPackage} from './support/packages';
 import {presentBarcode} from './support/scanner';
+import {waitForUnitSelection} from './support/units';
 
 test('hands over a package to a named receiver', async ({phone, api, site}) => {
   await createPackage(api, site);
@@ -25,6 +26,7 @@ test('receives a package with a carrier and a photo in five taps', async ({phone
   await phone.tapButton('New package');
   await expect(phone.page.getByRole('searchbox', {name: 'Unit or resident'})).toBeFocused();
   await phone.page.keyboard.type('803');
+  await waitForUnitSelection(phone);
   await phone.page.getByRole('radio', {name: 'DHL'}).click();
   await phone.tapButton('Add a photo');
   await phone.tapButton('Take photo');

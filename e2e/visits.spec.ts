@@ -2,6 +2,7 @@ import moment from 'moment-timezone';
 
 import {listRows} from './support/api';
 import {expect, test} from './support/fixtures';
+import {waitForUnitSelection} from './support/units';
 import {createVisit, fillNewVisit, getTimestampInHours} from './support/visits';
 
 test('assigns the first free space to a visit with parking', async ({phone, api}) => {
@@ -76,6 +77,7 @@ test('checks a walk-in in with three taps', async ({phone, api}) => {
   await phone.page.keyboard.type('Tomás Silva');
   await phone.page.getByRole('searchbox', {name: 'Unit or resident'}).click();
   await phone.page.keyboard.type('803');
+  await waitForUnitSelection(phone);
   await phone.tapButton('Save and mark entry');
 
   await expect(phone.getButton('Mark exit')).toBeVisible();

@@ -3,6 +3,7 @@ import type {APIRequestContext} from '@playwright/test';
 import type {NewPackageRequest, Package} from '../../src/api/generated';
 import type {TestSite} from './fixtures';
 import type {Phone} from './Phone';
+import {waitForUnitSelection} from './units';
 
 export async function createPackage(
   api: APIRequestContext,
@@ -18,4 +19,5 @@ export async function fillNewPackage(phone: Phone) {
   await phone.tapButton('New package');
   await phone.getButton('Save').waitFor();
   await phone.fillField('Unit or resident', '803');
+  await waitForUnitSelection(phone);
 }

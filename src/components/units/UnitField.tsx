@@ -1,6 +1,6 @@
 import {Picker} from '@react-native-picker/picker';
 import {useField} from 'formik';
-import {useState, type ReactElement} from 'react';
+import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -39,6 +39,15 @@ export function UnitField(inputProps: Pick<InputProps, 'ref' | 'autoFocus'>): Re
     setSearch(text);
     setValue(findUnambiguousUnit(allUnits, text)?.id ?? '');
   }
+
+  // After sign-in, the user can type before the units have loaded.
+  const hasUnits = allUnits.length > 0;
+  const repeatSearch = useEffectEvent(() => {
+    if (search !== '') {
+      changeSearch(search);
+    }
+  });
+  useEffect(() => repeatSearch(), [hasUnits]);
 
   return (
     <FieldFrame label={t('unitField.label')} error={visibleError}>

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {buildVisit} from '../../../test/factories';
-import {buildDelayedReply, buildErrorReply} from '../../../test/InMemoryServer';
+import {buildUnit, buildVisit} from '../../../test/factories';
+import {buildDelayedReply, buildErrorReply, InMemoryServer} from '../../../test/InMemoryServer';
 import {fillField, openScreen, pressButton, pressControl, renderApp} from '../../../test/renderApp';
 import {advanceTime, disconnectServer} from '../../../test/startStore';
 
@@ -62,6 +62,21 @@ it('collapses the white space of a pasted name', async () => {
   await pressButton('Save');
 
   expect(server.listBodies('POST /visits')).toMatchObject([{visitorName: 'Ana María Soto'}]);
+});
+
+it('selects a unit that was typed before the units loaded', async () => {
+  const server = new InMemoryServer();
+  const page = {body: {results: [buildUnit({label: '803'})], next: null}};
+  server.setReply('GET /units', buildDelayedReply(page, 1000));
+  await renderApp({server});
+  await pressButton('New visit');
+  await fillField('Name', 'Tomás Silva');
+  await fillField('Unit or resident', '803');
+
+  await advanceTime(1000);
+  await pressButton('Save');
+
+  expect(server.listBodies('POST /visits')).toMatchObject([{unitId: 'unit-803'}]);
 });
 
 it('requires a valid plate for parking', async () => {
