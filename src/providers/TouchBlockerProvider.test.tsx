@@ -38,3 +38,14 @@ it('blocks touches when the call screen closes', async () => {
 
   expect(screen.getByTestId('touch-blocker')).toBeOnTheScreen();
 });
+
+it('blocks touches when a waiting call replaces a declined one', async () => {
+  const {socket} = await renderApp();
+  await socket.receiveEvent('call_ringing', buildCallLog());
+  await socket.receiveEvent('call_ringing', buildCallLog({id: 'second-call'}));
+  await advanceTime(1000);
+
+  await pressButton('Decline');
+
+  expect(screen.getByTestId('touch-blocker', {includeHiddenElements: true})).toBeOnTheScreen();
+});

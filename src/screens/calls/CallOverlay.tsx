@@ -1,8 +1,7 @@
-import {useEffect, useLayoutEffect, type ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {BackHandler, Keyboard, Platform, View} from 'react-native';
 
 import {MinimizedCallBar} from '../../components/calls/MinimizedCallBar';
-import {useBlockTouches} from '../../providers/TouchBlockerProvider';
 import {useAppSelector} from '../../store/hooks';
 import {selectActiveCall, selectIsCallVisible} from '../../store/slices/callSlice';
 import {CallScreen} from './CallScreen';
@@ -14,15 +13,6 @@ import {CallScreen} from './CallScreen';
 export function CallOverlay(): ReactElement | null {
   const isCallVisible = useAppSelector(selectIsCallVisible);
   const activeCall = useAppSelector(selectActiveCall);
-  const blockTouches = useBlockTouches();
-
-  // A tap for the screen beneath must not reach Open door, nor a tap for Hang up that screen.
-  useLayoutEffect(() => {
-    if (isCallVisible) {
-      blockTouches();
-      return blockTouches;
-    }
-  }, [blockTouches, isCallVisible]);
 
   useEffect(() => {
     if (!isCallVisible) {

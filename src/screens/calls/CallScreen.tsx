@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useLayoutEffect, type ReactElement} from 'react';
 import {useWindowDimensions} from 'react-native';
 
 import {ActiveCallControls, RingingCallControls} from '../../components/calls/CallControls';
@@ -9,6 +9,7 @@ import {CallResultPanel} from '../../components/calls/CallResultPanel';
 import {OpenCallDoorButton} from '../../components/calls/OpenCallDoorButton';
 import {PermissionBanner} from '../../components/calls/PermissionBanner';
 import {WaitingCallBanner} from '../../components/calls/WaitingCallBanner';
+import {useBlockTouches} from '../../providers/TouchBlockerProvider';
 import {useAppSelector} from '../../store/hooks';
 import {selectActiveCall, selectDisplayedCall, selectEndedCall} from '../../store/slices/callSlice';
 
@@ -25,6 +26,14 @@ export function CallScreen({isOverLockScreen = false}: CallScreenProps): ReactEl
   const call = useAppSelector(selectDisplayedCall);
   const activeCall = useAppSelector(selectActiveCall);
   const endedCall = useAppSelector(selectEndedCall);
+  const blockTouches = useBlockTouches();
+
+  // A tap for the previous screen or call must not reach this call, nor a tap for it the next one.
+  useLayoutEffect(() => {
+    blockTouches();
+    return blockTouches;
+  }, [blockTouches, call?.id]);
+
   if (!call) {
     return null;
   }
