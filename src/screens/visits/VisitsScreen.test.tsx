@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {buildParkedVisit, buildVisit} from '../../../test/factories';
-import {InMemoryServer} from '../../../test/InMemoryServer';
+import {buildDelayedReply, InMemoryServer} from '../../../test/InMemoryServer';
 import {fillField, pressButton, pressControl, renderApp} from '../../../test/renderApp';
 import {advanceTime, disconnectServer} from '../../../test/startStore';
 
@@ -82,4 +82,21 @@ it('marks entry after one confirming tap', async () => {
   await pressButton('Mark entry');
 
   expect(screen.getByRole('button', {name: 'Mark exit for Mateo Díaz'})).toBeOnTheScreen();
+});
+
+it('keeps the next visitor’s sheet open when an earlier entry completes', async () => {
+  const visit = buildVisit();
+  const {server} = await renderApp({
+    rows: {visits: [visit, buildVisit({visitorName: 'Ana Soto'})]},
+  });
+  const reply = {body: {...visit, state: 'inside'}};
+  server.setReply('POST /visits/:id/entry', buildDelayedReply(reply, 1000));
+  await pressButton('Mark entry for Mateo Díaz');
+  await pressButton('Mark entry');
+  await pressButton('Close');
+
+  await pressButton('Mark entry for Ana Soto');
+  await advanceTime(1000);
+
+  expect(screen.getByRole('heading', {name: 'Ana Soto'})).toBeOnTheScreen();
 });

@@ -53,6 +53,11 @@ export function VisitsScreen(): ReactElement {
     navigation.navigate('NewVisit');
   }
 
+  // A sheet's request can complete after the user has closed it and opened another.
+  function closeMovementSheet(prompt: MovementPrompt): void {
+    setMovementPrompt(openPrompt => (openPrompt === prompt ? null : openPrompt));
+  }
+
   return (
     <>
       <ListToolbar
@@ -90,7 +95,7 @@ export function VisitsScreen(): ReactElement {
         }
       />
       {movementPrompt && (
-        <MovementSheet {...movementPrompt} onClose={() => setMovementPrompt(null)} />
+        <MovementSheet {...movementPrompt} onClose={() => closeMovementSheet(movementPrompt)} />
       )}
     </>
   );
