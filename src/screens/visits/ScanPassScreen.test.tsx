@@ -81,6 +81,21 @@ it('stays on Visits when the entry is confirmed after Back', async () => {
   expect(screen.getByRole('button', {name: 'New visit'})).toBeOnTheScreen();
 });
 
+it('keeps the next pass on screen when an earlier entry completes', async () => {
+  const visit = buildVisit({passCode: 'C4F7HK'});
+  const {server} = await renderApp({rows: {visits: [visit, buildVisit({passCode: 'W9X3MP'})]}});
+  const reply = {body: {...visit, state: 'inside'}};
+  server.setReply('POST /visits/:id/entry', buildDelayedReply(reply, 1000));
+  await scanBarcode();
+  await pressButton('Mark entry');
+
+  await pressButton(/^Scan another/);
+  await fillField('Barcode text', 'LINTEL:W9X3MP');
+  await advanceTime(1000);
+
+  expect(screen.getByText('Valid pass')).toBeOnTheScreen();
+});
+
 it('warns of a deny list match that arrives after Back', async () => {
   const {server} = await renderWithPass();
   const reply = buildErrorReply(409, 'deny_list_match', {denyListReasons: ['Court order']});

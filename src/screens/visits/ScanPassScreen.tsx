@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Visit} from '../../api/generated';
@@ -23,6 +23,18 @@ export function ScanPassScreen(): ReactElement {
   const [codeText, setCodeText] = useState('');
   const passCode = parsePassCode(codeText);
   const {visit, status} = usePassVisit(passCode);
+  const displayedVisitIdRef = useRef(visit?.id);
+
+  useEffect(() => {
+    displayedVisitIdRef.current = visit?.id;
+  }, [visit?.id]);
+
+  // An entry's request can complete after the user has started to scan another pass.
+  function openEnteredVisit(visitId: string): void {
+    if (visitId === displayedVisitIdRef.current) {
+      replaceScreen('VisitDetail', {visitId});
+    }
+  }
 
   function acceptQrCode(text: string): boolean {
     const scannedCode = parsePassQrCode(text);
@@ -36,7 +48,7 @@ export function ScanPassScreen(): ReactElement {
     return (
       <ScannedPass
         visit={visit}
-        onEntered={() => replaceScreen('VisitDetail', {visitId: visit.id})}
+        onEntered={() => openEnteredVisit(visit.id)}
         onScanAnother={() => setCodeText('')}
       />
     );
