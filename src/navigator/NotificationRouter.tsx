@@ -1,5 +1,6 @@
-import {CommonActions} from '@react-navigation/native';
+import {CommonActions, StackActions} from '@react-navigation/native';
 import {useEffect} from 'react';
+import {shallowEqual} from 'react-redux';
 
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {selectPressedSubject, subjectOpened} from '../store/slices/notificationSlice';
@@ -15,7 +16,12 @@ export function NotificationRouter(): null {
   useEffect(() => {
     if (subject && hasConfiguredSite) {
       const [name, params] = getAlertRoute(subject);
-      navigationRef.dispatch(CommonActions.navigate(name, params));
+      const route = navigationRef.getCurrentRoute();
+      // `navigate` would reuse another subject's screen, with its open sheet and typed input.
+      const showsOtherSubject = route?.name === name && !shallowEqual(route.params, params);
+      navigationRef.dispatch(
+        showsOtherSubject ? StackActions.push(name, params) : CommonActions.navigate(name, params),
+      );
       dispatch(subjectOpened());
     }
   }, [dispatch, subject, hasConfiguredSite]);

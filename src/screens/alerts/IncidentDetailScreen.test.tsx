@@ -1,8 +1,8 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {buildIncident} from '../../../test/factories/alerts';
 import {fillField, openScreen, pressButton, renderApp} from '../../../test/renderApp';
-import {disconnectServer} from '../../../test/startStore';
+import {disconnectServer, flushUpdates} from '../../../test/startStore';
 
 const RESOLVE_ROUTE = 'POST /incidents/:id/resolve';
 const INCIDENT = buildIncident({
@@ -82,6 +82,19 @@ it('asks before leaving with an unsent note', async () => {
   await pressButton('Back');
 
   expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
+});
+
+it('keeps the typed note while a notification shows another incident', async () => {
+  const {services} = await renderIncident();
+  await pressButton('Resolve');
+  await fillField('What was done', 'Latch repaired');
+
+  const subject = {subjectType: 'incident', subjectId: 'other-incident'} as const;
+  await act(async () => services.pushService.pressNotification({action: 'open', subject}));
+  await flushUpdates();
+  await pressButton('Back');
+
+  expect(screen.getByDisplayValue('Latch repaired')).toBeOnTheScreen();
 });
 
 describe('when another user resolves the incident first', () => {

@@ -27,8 +27,7 @@ export function IncidentDetailScreen({route}: ScreenProps<'IncidentDetail'>): Re
       </Screen>
     );
   }
-  // A notification can replace `incidentId`. The key keeps a note from moving to that incident.
-  return <IncidentDetails key={incident.id} incident={incident} />;
+  return <IncidentDetails incident={incident} />;
 }
 
 function IncidentDetails({incident}: {incident: Incident}): ReactElement {
