@@ -1,9 +1,9 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {buildProfile, buildSite} from '../../../test/factories';
-import {buildErrorReply} from '../../../test/InMemoryServer';
+import {buildDelayedReply, buildErrorReply} from '../../../test/InMemoryServer';
 import {fillField, pressButton, renderApp} from '../../../test/renderApp';
-import {acceptSignIn} from '../../../test/startStore';
+import {acceptSignIn, flushUpdates} from '../../../test/startStore';
 
 async function submitCredentials() {
   await fillField('Email', 'camila@example.com');
@@ -31,6 +31,17 @@ it.each([
   await submitCredentials();
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('ignores the keyboard’s Go key during a sign-in', async () => {
+  const {server} = await renderApp({profile: null});
+  server.setReply('POST /auth/login', buildDelayedReply('timeout', 1000));
+  await submitCredentials();
+
+  fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+  await flushUpdates();
+
+  expect(server.listBodies('POST /auth/login')).toHaveLength(1);
 });
 
 it('refuses an HTTP server address in a release build', async () => {

@@ -77,7 +77,7 @@ export function SignInScreen(): ReactElement {
           autoCorrect={false}
           autoComplete="current-password"
           returnKeyType="go"
-          onSubmitEditing={form.submitForm}
+          onSubmitEditing={form.isSubmitting ? undefined : form.submitForm}
           trailing={
             <IconButton
               icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}
