@@ -44,6 +44,19 @@ it('repeats the id in a second attempt', async () => {
   expect(secondBody).toMatchObject({id: firstBody?.id});
 });
 
+it('sends a report that was edited after a failed attempt with a new id', async () => {
+  const {server} = await renderForm('Water leak');
+  server.setReply('POST /incidents', buildErrorReply(500, 'server_error'));
+  await pressButton('Send report');
+
+  await fillField('What happened', 'Gas leak');
+  await pressButton('Send report');
+
+  const [firstBody, secondBody] = server.listBodies('POST /incidents');
+  expect(secondBody).toMatchObject({title: 'Gas leak'});
+  expect(secondBody?.id).not.toBe(firstBody?.id);
+});
+
 it('keeps the report when it cannot be sent', async () => {
   await disconnectServer(await renderForm('Water leak'));
 

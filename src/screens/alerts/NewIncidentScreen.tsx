@@ -1,7 +1,8 @@
 import {FormikProvider, useFormik} from 'formik';
-import {useRef, useState, type ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
+import {shallowEqual} from 'react-redux';
 import {v4 as generateUuid} from 'uuid';
 
 import {useReportIncidentMutation} from '../../api/generated';
@@ -25,13 +26,14 @@ export function NewIncidentScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const locationInput = useRef<TextInput>(null);
   const descriptionInput = useRef<TextInput>(null);
-  const [reportIncident, {error}] = useReportIncidentMutation();
-  // Every attempt sends the same id, so a lost response cannot duplicate the incident.
-  const [id] = useState(() => generateUuid());
+  const [reportIncident, {error, originalArgs}] = useReportIncidentMutation();
+  const {id: previousId, ...previousValues} = originalArgs?.newIncidentRequest ?? {};
   const form = useFormik({
     initialValues: {title: '', location: '', description: ''},
     validationSchema: buildReportSchema(t),
     async onSubmit(values, {resetForm, setErrors}) {
+      // The server may have stored a request that failed, and ignores the values of a repeated id.
+      const id = shallowEqual(values, previousValues) ? previousId : generateUuid();
       const result = await reportIncident({newIncidentRequest: {id, ...values}});
       if (result.error) {
         setErrors(getFieldErrors(result.error));
@@ -40,7 +42,7 @@ export function NewIncidentScreen(): ReactElement {
       dispatch(cacheIncident(result.data));
       showToast('success', t('incidents.report.done'));
       resetForm({values});
-      replaceScreen('IncidentDetail', {incidentId: id});
+      replaceScreen('IncidentDetail', {incidentId: result.data.id});
     },
   });
 
