@@ -5,8 +5,9 @@ import {
   buildCompletedCallLog,
   buildMissedCallLog,
 } from '../../../test/factories/calls';
+import {buildDelayedReply} from '../../../test/InMemoryServer';
 import {openScreen, pressButton, pressControl, renderApp} from '../../../test/renderApp';
-import {flushUpdates} from '../../../test/startStore';
+import {advanceTime, flushUpdates} from '../../../test/startStore';
 import type {CallLog} from '../../api/generated';
 
 async function openCallHistory(calls: CallLog[]) {
@@ -51,6 +52,17 @@ it('shows the duration when the displayed call ends', async () => {
 
   await socket.receiveEvent('call_ended', buildCompletedCallLog());
   await flushUpdates();
+
+  expect(screen.getByText('Lasted 1:12')).toBeOnTheScreen();
+});
+
+it('shows the duration of a call that ends while it is fetched', async () => {
+  const {server, socket} = await openCallHistory([buildAnsweredCallLog()]);
+  server.setReply('GET /call-logs/:id', buildDelayedReply({body: buildAnsweredCallLog()}, 1000));
+  await pressButton(/Main entrance/);
+
+  await socket.receiveEvent('call_ended', buildCompletedCallLog());
+  await advanceTime(2000);
 
   expect(screen.getByText('Lasted 1:12')).toBeOnTheScreen();
 });
