@@ -4,7 +4,7 @@ import {promisify} from 'node:util';
 
 import type {APIRequestContext, Page} from '@playwright/test';
 
-import {SERVER_ENVIRONMENT, SIMULATOR_URL} from './support/environment';
+import {SERVER_ENVIRONMENT, SERVER_URL, SIMULATOR_URL} from './support/environment';
 import {expect, test} from './support/fixtures';
 import {waitForMailLinks} from './support/mail';
 import {Phone, type Account} from './support/Phone';
@@ -107,7 +107,10 @@ test('takes an empty site to its first visit with parking', async ({browser, pag
   await addDoor(consolePage);
   await addGuard(consolePage, guard);
 
+  // If this response followed Finish setup, the app would open Home before the tap on Retry.
+  const profileResponse = page.waitForResponse(`${SERVER_URL}/auth/profile`);
   await phone.signIn(guard);
+  await profileResponse;
   await expect(phone.getText('Not configured')).toBeVisible();
 
   await clickButton(consolePage, 'Finish setup');
