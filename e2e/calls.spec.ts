@@ -161,7 +161,8 @@ test('ends the call as missed when the phone disappears', async ({phone, api, in
     .toMatchObject([{outcome: 'missed', answeredBy: expect.any(String)}]);
 });
 
-test('rings a call that started before the app connected', async ({phone, intercom}) => {
+test('rings a call that started before the app connected', async ({phone, intercom, site}) => {
+  await phone.waitForStoredSession(site.accounts.staffUser);
   await phone.page.goto('about:blank');
   await intercom.ring();
 

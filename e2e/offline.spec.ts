@@ -112,7 +112,9 @@ test('records the server’s time on a phone whose clock is an hour behind', asy
   phone,
   connection,
   api,
+  site,
 }) => {
+  await phone.waitForStoredSession(site.accounts.staffUser);
   await phone.page.clock.setSystemTime(getTimestampInHours(-1));
   await phone.page.reload();
   await phone.getText('Live').waitFor();

@@ -13,7 +13,9 @@ test.describe('with an unconfigured site', () => {
   });
 });
 
-test('stays signed in after a restart', async ({phone}) => {
+test('stays signed in after a restart', async ({phone, site}) => {
+  await phone.waitForStoredSession(site.accounts.staffUser);
+
   await phone.page.reload();
 
   await expect(phone.getText('Live')).toBeVisible();

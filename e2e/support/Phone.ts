@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 
 export interface Account {
   email: string;
@@ -48,6 +48,13 @@ export class Phone {
   async signInAndConnect(account: Account) {
     await this.signIn(account);
     await this.getText('Live').waitFor();
+  }
+
+  /** Call before a restart: the app stores the session asynchronously after sign-in. */
+  async waitForStoredSession({email}: Account) {
+    const readStorage = async () =>
+      JSON.stringify(await this.page.context().storageState({indexedDB: true}));
+    await expect.poll(readStorage).toContain(email);
   }
 
   async signOut() {
