@@ -9,7 +9,7 @@ import {
   SIMULATOR_URL,
 } from './e2e/support/environment';
 
-const STARTUP_TIMEOUT_MS = 300_000;
+const STARTUP_TIMEOUT_MS = 600_000;
 
 function findChromium(): string {
   const lookup = 'command -v chromium || command -v chromium-browser || command -v google-chrome';
