@@ -44,6 +44,15 @@ it('ignores the keyboard’s Go key during a sign-in', async () => {
   expect(server.listBodies('POST /auth/login')).toHaveLength(1);
 });
 
+it('locks the server address during a sign-in', async () => {
+  const {server} = await renderApp({profile: null});
+  server.setReply('POST /auth/login', buildDelayedReply('timeout', 1000));
+
+  await submitCredentials();
+
+  expect(screen.getByRole('button', {name: 'desk.test · Change'})).toBeDisabled();
+});
+
 it('refuses an HTTP server address in a release build', async () => {
   await renderApp({profile: null});
 

@@ -58,6 +58,7 @@ export function SignInScreen(): ReactElement {
           variant="link"
           icon="server-outline"
           label={serverLabel}
+          isDisabled={form.isSubmitting}
           onPress={() => setOpenSheet('server')}
         />
       }>
