@@ -2394,14 +2394,14 @@ components:
         at:
           type: string
           format: date-time
-        queued:
-          type: boolean
-          description: True for a write from the offline queue, which the deny list
-            never refuses.
         denyListOverrideNote:
           type: string
           nullable: true
           maxLength: 500
+        queued:
+          type: boolean
+          description: True for a write from the offline queue, which the deny list
+            never refuses.
     ErrorBody:
       type: object
       properties:
@@ -2831,6 +2831,14 @@ components:
     NewVisitRequest:
       type: object
       properties:
+        denyListOverrideNote:
+          type: string
+          nullable: true
+          maxLength: 500
+        queued:
+          type: boolean
+          description: True for a write from the offline queue, which the deny list
+            never refuses.
         visitorName:
           type: string
           minLength: 1
@@ -2865,17 +2873,9 @@ components:
           - unconfirmed
           type: string
           x-spec-enum-id: 379da1865331cfc0
-        denyListOverrideNote:
-          type: string
-          nullable: true
-          maxLength: 500
         recordedBy:
           type: string
           format: uuid
-        queued:
-          type: boolean
-          description: True for a write from the offline queue, which the deny list
-            never refuses.
         id:
           type: string
           format: uuid
@@ -3247,6 +3247,14 @@ components:
     PatchedVisitFieldsRequest:
       type: object
       properties:
+        denyListOverrideNote:
+          type: string
+          nullable: true
+          maxLength: 500
+        queued:
+          type: boolean
+          description: True for a write from the offline queue, which the deny list
+            never refuses.
         visitorName:
           type: string
           minLength: 1
@@ -3281,10 +3289,6 @@ components:
           - unconfirmed
           type: string
           x-spec-enum-id: 379da1865331cfc0
-        denyListOverrideNote:
-          type: string
-          nullable: true
-          maxLength: 500
     RecentCarriers:
       type: object
       properties:

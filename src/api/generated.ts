@@ -1221,6 +1221,9 @@ export type VisitConflict = {
   denyListReasons?: string[];
 };
 export type NewVisitRequest = {
+  denyListOverrideNote?: string | null;
+  /** True for a write from the offline queue, which the deny list never refuses. */
+  queued?: boolean;
   visitorName: string;
   document?: string | null;
   unitId: string;
@@ -1230,15 +1233,15 @@ export type NewVisitRequest = {
   needsParking?: boolean;
   plate?: string | null;
   acceptedParkingIssue?: 'no_space' | 'time_mismatch' | 'unconfirmed';
-  denyListOverrideNote?: string | null;
   recordedBy?: string;
-  /** True for a write from the offline queue, which the deny list never refuses. */
-  queued?: boolean;
   id?: string;
   kind?: 'walkin' | 'invitation';
   at?: string;
 };
 export type PatchedVisitFieldsRequest = {
+  denyListOverrideNote?: string | null;
+  /** True for a write from the offline queue, which the deny list never refuses. */
+  queued?: boolean;
   visitorName?: string;
   document?: string | null;
   unitId?: string;
@@ -1248,15 +1251,14 @@ export type PatchedVisitFieldsRequest = {
   needsParking?: boolean;
   plate?: string | null;
   acceptedParkingIssue?: 'no_space' | 'time_mismatch' | 'unconfirmed';
-  denyListOverrideNote?: string | null;
 };
 export type EntryRequest = {
   recordedBy?: string;
   eventId?: string;
   at?: string;
+  denyListOverrideNote?: string | null;
   /** True for a write from the offline queue, which the deny list never refuses. */
   queued?: boolean;
-  denyListOverrideNote?: string | null;
 };
 export type MovementRequest = {
   recordedBy?: string;

@@ -58,7 +58,15 @@ class VisitSerializer(serializers.ModelSerializer[Visit]):
         read_only_fields = fields
 
 
-class VisitFieldsSerializer(serializers.Serializer[Visit]):
+class DenyListOverrideSerializer(serializers.Serializer[Any]):
+    deny_list_override_note = OptionalTextField(max_length=MAX_OVERRIDE_NOTE_LENGTH)
+    queued = serializers.BooleanField(
+        required=False,
+        help_text="True for a write from the offline queue, which the deny list never refuses.",
+    )
+
+
+class VisitFieldsSerializer(DenyListOverrideSerializer):
     visitor_name = RequiredTextField(max_length=MAX_NAME_LENGTH)
     document = OptionalTextField(max_length=MAX_DOCUMENT_LENGTH)
     unit_id = SiteRelatedField(source="unit", queryset=Unit.objects.filter(active=True))
@@ -68,17 +76,9 @@ class VisitFieldsSerializer(serializers.Serializer[Visit]):
     needs_parking = serializers.BooleanField(required=False)
     plate = OptionalTextField(max_length=MAX_TYPED_PLATE_LENGTH)
     accepted_parking_issue = serializers.ChoiceField(PARKING_CONFLICTS, required=False)
-    deny_list_override_note = OptionalTextField(max_length=MAX_OVERRIDE_NOTE_LENGTH)
 
 
-class ReplayedWriteSerializer(QueuedWriteSerializer):
-    queued = serializers.BooleanField(
-        required=False,
-        help_text="True for a write from the offline queue, which the deny list never refuses.",
-    )
-
-
-class NewVisitSerializer(VisitFieldsSerializer, ReplayedWriteSerializer):
+class NewVisitSerializer(VisitFieldsSerializer, QueuedWriteSerializer):
     id = serializers.UUIDField(default=uuid.uuid4)
     kind = serializers.ChoiceField(Visit.Kind.values, required=False)
     at = OccurredAtField(source="registered_at")
@@ -89,8 +89,8 @@ class MovementSerializer(QueuedWriteSerializer):
     at = OccurredAtField()
 
 
-class EntrySerializer(MovementSerializer, ReplayedWriteSerializer):
-    deny_list_override_note = OptionalTextField(max_length=MAX_OVERRIDE_NOTE_LENGTH)
+class EntrySerializer(MovementSerializer, DenyListOverrideSerializer):
+    pass
 
 
 class VisitConflictSerializer(ErrorBodySerializer):

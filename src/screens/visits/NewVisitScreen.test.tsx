@@ -2,8 +2,10 @@ import {screen} from '@testing-library/react-native';
 
 import {buildUnit, buildVisit} from '../../../test/factories';
 import {buildDelayedReply, buildErrorReply, InMemoryServer} from '../../../test/InMemoryServer';
+import {acceptWrites, listSentWrites} from '../../../test/queue';
 import {fillField, openScreen, pressButton, pressControl, renderApp} from '../../../test/renderApp';
-import {advanceTime, disconnectServer} from '../../../test/startStore';
+import {advanceTime, disconnectServer, reconnectServer} from '../../../test/startStore';
+import {selectQueueEntries} from '../../store/slices/queueSlice';
 
 async function renderFilledForm() {
   const app = await renderApp();
@@ -146,6 +148,47 @@ it('shows parking as unconfirmed for a visit saved offline', async () => {
   await pressButton('Save without parking');
 
   expect(screen.getByText('Unconfirmed')).toBeOnTheScreen();
+});
+
+describe('after a visit with parking gets no response', () => {
+  async function renderUnconfirmedAttempt() {
+    const app = await renderFilledForm();
+    app.server.setReply('POST /visits', 'timeout');
+    await requestParking();
+    await pressButton('Save');
+    await disconnectServer(app);
+    acceptWrites(app.server);
+    return app;
+  }
+
+  it('sends a later correction as an edit', async () => {
+    const app = await renderUnconfirmedAttempt();
+    await pressButton('Cancel');
+    await fillField('Name', 'Tomás Soto');
+    await pressButton('Save');
+    await pressButton('Save without parking');
+
+    await reconnectServer(app);
+
+    expect(app.server.listBodies('PATCH /visits/:id')).toMatchObject([{visitorName: 'Tomás Soto'}]);
+  });
+
+  it('sends no edit for unchanged values', async () => {
+    const app = await renderUnconfirmedAttempt();
+    await pressButton('Save without parking');
+
+    await reconnectServer(app);
+
+    expect(listSentWrites(app)).toEqual(['POST /visits', 'POST /visits']);
+  });
+
+  it('enqueues the write as sent, because the server may hold it', async () => {
+    const {store} = await renderUnconfirmedAttempt();
+
+    await pressButton('Save without parking');
+
+    expect(selectQueueEntries(store.getState())).toMatchObject([{wasSent: true}]);
+  });
 });
 
 it('shows an error beside the field that the server rejected', async () => {

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as generateUuid} from 'uuid';
 
@@ -19,6 +19,7 @@ export function NewVisitScreen({route}: ScreenProps<'NewVisit'>): ReactElement {
   const markMovement = useMarkMovement();
   // Every attempt of this form sends the same id, so a lost response cannot duplicate the visit.
   const [id] = useState(() => generateUuid());
+  const unconfirmedAttempts = useRef<VisitFormValues[]>([]);
   const [initialValues] = useState(() => {
     const emptyForm = buildEmptyVisitForm(dispatch(getServerTimeMs()));
     return route.params ? fillVisitForm(emptyForm, route.params.visitor) : emptyForm;
@@ -28,7 +29,12 @@ export function NewVisitScreen({route}: ScreenProps<'NewVisit'>): ReactElement {
     values: VisitFormValues,
     {marksEntry, ...override}: SaveOptions,
   ): Promise<SaveError> {
-    const {error} = await dispatch(submitNewVisit({id, ...values, ...override}));
+    const {error, mayBeStored} = await dispatch(
+      submitNewVisit({id, ...values, ...override}, unconfirmedAttempts.current),
+    );
+    if (mayBeStored) {
+      unconfirmedAttempts.current.push(values);
+    }
     if (error) {
       return error;
     }

@@ -5,7 +5,7 @@ import {cachePackage} from '../collections/packages';
 import {currentVisits} from '../collections/visits';
 import {selectSiteKey} from '../slices/sessionSlice';
 import type {AppThunk} from '../types';
-import type {UploadPhotoWrite, Write} from './types';
+import type {CreateVisitWrite, UploadPhotoWrite, Write} from './types';
 
 type SendThunk = AppThunk<Promise<ApiError | undefined>>;
 
@@ -23,7 +23,7 @@ export function sendWrite(write: Write, {queued}: {queued: boolean}): SendThunk 
   const {kind, subjectId, body} = write;
   switch (kind) {
     case 'createVisit':
-      return sendRequest({url: '/visits', body: {...body, queued}}, currentVisits.upsertRow);
+      return createVisit({...write, body: {...body, queued}});
     case 'markEntry':
       return sendRequest(
         {url: `/visits/${subjectId}/entry`, body: {...body, queued}},
@@ -40,6 +40,18 @@ export function sendWrite(write: Write, {queued}: {queued: boolean}): SendThunk 
     case 'logOpenFailure':
       return sendRequest({url: `/access-points/${subjectId}/open-failures`, body});
   }
+}
+
+function createVisit({subjectId, body, isCorrection}: CreateVisitWrite): SendThunk {
+  return async dispatch => {
+    const error = await dispatch(sendRequest({url: '/visits', body}, currentVisits.upsertRow));
+    if (error || !isCorrection) {
+      return error;
+    }
+    // The server ignores the values of a repeated id.
+    const request: ApiRequest = {method: 'PATCH', url: `/visits/${subjectId}`, body};
+    return dispatch(sendRequest(request, currentVisits.upsertRow));
+  };
 }
 
 function uploadPhoto({subjectId, body: {fileName}}: UploadPhotoWrite): SendThunk {

@@ -9,7 +9,10 @@ import {selectCreateEntry, selectPendingEntries} from './selectors';
 import {sendWrite} from './sendWrite';
 import {QUEUE_FORMAT_VERSION, type Write} from './types';
 
-export type SubmitResult = ApiResult<'sent' | 'queued'>;
+export type SubmitResult = ApiResult<'sent' | 'queued'> & {
+  /** True if the server may hold the write despite `error`. */
+  mayBeStored?: boolean;
+};
 
 const UNCONFIRMED_PARKING_ERROR: ApiError = {
   status: null,
@@ -18,8 +21,11 @@ const UNCONFIRMED_PARKING_ERROR: ApiError = {
   parkingIssue: 'unconfirmed',
 };
 
-/** Sends `write` now if possible, and otherwise stores it durably for replay. */
-export function submitWrite(write: Write): AppThunk<Promise<SubmitResult>> {
+/**
+ * Sends `write` now if possible, and otherwise stores it durably for replay. Pass `wasSent` if the
+ * server may hold an earlier attempt.
+ */
+export function submitWrite(write: Write, {wasSent = false} = {}): AppThunk<Promise<SubmitResult>> {
   return async (dispatch, getState) => {
     // Read before the request, during which the user can sign in to another site.
     const {data: siteKey, error: loadError} = await dispatch(getQueueSiteKey());
@@ -36,9 +42,10 @@ export function submitWrite(write: Write): AppThunk<Promise<SubmitResult>> {
         return {error};
       }
     }
+    const mayBeStored = wasSent || isSentDirectly;
     const error =
-      validateQueuedWrite(write) ?? (await dispatch(enqueueWrite(siteKey, write, isSentDirectly)));
-    return error ? {error} : {data: 'queued'};
+      validateQueuedWrite(write) ?? (await dispatch(enqueueWrite(siteKey, write, mayBeStored)));
+    return error ? {error, mayBeStored} : {data: 'queued'};
   };
 }
 

@@ -21,7 +21,11 @@ interface BaseWrite<Kind, Body> {
 
 type Timed<Body, Field extends string = 'at'> = Body & Record<Field, string>;
 
-export type CreateVisitWrite = BaseWrite<'createVisit', Timed<NewVisitRequest>>;
+export interface CreateVisitWrite extends BaseWrite<'createVisit', Timed<NewVisitRequest>> {
+  /** True if the server may hold an earlier attempt with the same id and other values. */
+  isCorrection?: boolean;
+}
+
 export type CreatePackageWrite = BaseWrite<'createPackage', Timed<NewPackageRequest, 'receivedAt'>>;
 export type UploadPhotoWrite = BaseWrite<'uploadPhoto', Timed<{fileName: string}>>;
 export type HandOverWrite = BaseWrite<'handOverPackage', Timed<HandOverRequest, 'deliveredAt'>>;

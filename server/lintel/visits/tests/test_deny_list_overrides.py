@@ -76,8 +76,9 @@ def test_edit_to_denied_name_is_refused(staff_client, site):
     assert response.json()["code"] == "deny_list_match"
 
 
-def test_overridden_edit_raises_incident(staff_client, denied_visit_url):
-    response = staff_client.patch(denied_visit_url, {"reason": "Removal", **OVERRIDE})
+@pytest.mark.parametrize("body", [OVERRIDE, {"queued": True}])
+def test_overridden_or_queued_edit_raises_incident(staff_client, denied_visit_url, body):
+    response = staff_client.patch(denied_visit_url, {"reason": "Removal", **body})
 
     assert (response.json()["reason"], Incident.objects.count()) == ("Removal", 1)
 
