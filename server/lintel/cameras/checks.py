@@ -52,6 +52,10 @@ def capture_thumbnail(camera: Camera) -> CapturedFrame | CameraFailure:
         frame = capture_frame(camera, max_size=THUMBNAIL_SIZE)
     except CameraError as error:
         return error.failure
+    except Exception as error:
+        # One camera must not stop the checks of its batch. The message can contain its URL.
+        logger.error("Capture of camera %s raised %s.", camera.id, type(error))
+        return CameraFailure.NO_VIDEO
     return CameraFailure.FROZEN if is_frozen(camera, frame) else frame
 
 

@@ -41,6 +41,16 @@ def test_check_cameras_skips_camera(fields, camera, hls_server):
     assert hls_server.authorization_by_path == {}
 
 
+def test_unexpected_error_sets_only_its_camera_offline(camera, second_hls_server):
+    # The HTTP client raises an ExceptionGroup for a port above 65535.
+    second_hls_server.set_playlist("http://127.0.0.1:70000/segment.ts")
+    CameraFactory(name="Pool", source_url=f"{second_hls_server.url}/index.m3u8")
+
+    check_cameras()
+
+    assert dict(Camera.objects.values_list("name", "online")) == {"Lobby": True, "Pool": False}
+
+
 def test_relay_failure_does_not_stop_checks(camera, second_hls_server, settings):
     settings.MEDIAMTX_API_URL = second_hls_server.url
 
