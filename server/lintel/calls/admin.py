@@ -9,6 +9,7 @@ from lintel.calls.credentials import issue_intercom_secret
 from lintel.calls.models import CallLog, Intercom
 from lintel.calls.services.intercoms import is_connected
 from lintel.devices.admin import TokenDeviceAdmin
+from lintel.devices.locks import lock_edited_device
 from lintel.sites.admin_base.logs import ExportableLogAdmin
 from lintel.sites.admin_base.scoping import get_row_url
 
@@ -24,6 +25,7 @@ class IntercomAdmin(TokenDeviceAdmin):
     )
 
     def save_device(self, device: Intercom, changed_fields: list[str]) -> None:
+        lock_edited_device(device)
         device.save()
 
     def check_connection(self, device: Intercom) -> StrOrPromise | None:

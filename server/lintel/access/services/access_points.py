@@ -7,6 +7,7 @@ from lintel.access.queries import CREDENTIAL_FIELDS, select_access_points
 from lintel.access.serializers import AccessPointSerializer
 from lintel.core.locks import lock_row
 from lintel.core.serializers import serialize_row
+from lintel.devices.locks import lock_edited_device
 from lintel.realtime.publishing import publish_event
 from lintel.sites.models import Site
 
@@ -26,10 +27,12 @@ def find_linked_access_point(site: Site, *, needs_parking: bool) -> AccessPoint 
 @transaction.atomic
 def save_access_point(access_point: AccessPoint, *, changed_fields: Iterable[str] = ()) -> None:
     """Store and publish an administrator's edit. Edited credentials resume the health checks."""
-    if AUTHENTICATION_FIELDS.intersection(changed_fields):
-        access_point.credentials_rejected = False
+    # This locks the site, which must precede any door's lock so that two edits cannot deadlock.
     if access_point.is_default:
         clear_previous_default(access_point)
+    lock_edited_device(access_point)
+    if AUTHENTICATION_FIELDS.intersection(changed_fields):
+        access_point.credentials_rejected = False
     access_point.save()
     publish_access_point(access_point)
 

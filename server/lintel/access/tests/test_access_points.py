@@ -60,6 +60,22 @@ def test_edit_is_published(access_point, capture_events):
     assert events["access_point_updated"][0]["name"] == "Lobby"
 
 
+def test_edit_keeps_concurrently_issued_token(access_point):
+    AccessPoint.objects.update(token_hash="new-hash")
+
+    save_access_point(access_point, changed_fields=["name"])
+
+    assert AccessPoint.objects.get().token_hash == "new-hash"
+
+
+def test_edit_keeps_concurrently_recorded_health(access_point):
+    AccessPoint.objects.update(online=False, credentials_rejected=True)
+
+    save_access_point(access_point, changed_fields=["name"])
+
+    assert AccessPoint.objects.values_list("online", "credentials_rejected").get() == (False, True)
+
+
 @pytest.mark.parametrize("url", ["/access-points", "/access-events"])
 def test_list_takes_two_queries(staff_client, staff_user, django_assert_num_queries, url):
     AccessEventFactory.create_batch(3, site=staff_user.site, actor=staff_user)

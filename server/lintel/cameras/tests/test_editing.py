@@ -39,6 +39,25 @@ def test_only_connection_change_clears_credentials_rejected(field_name, expected
     assert Camera.objects.get().credentials_rejected is expected
 
 
+def test_edit_keeps_concurrent_rejection_of_credentials(site):
+    camera = CameraFactory(site=site)
+    Camera.objects.update(credentials_rejected=True)
+
+    save_camera(camera, changed_fields=["name"])
+
+    assert Camera.objects.get().credentials_rejected is True
+
+
+def test_edit_publishes_concurrently_recorded_health(site, capture_events):
+    camera = CameraFactory(site=site, online=False)
+    Camera.objects.update(online=True)
+
+    with capture_events() as events:
+        save_camera(camera, changed_fields=["name"])
+
+    assert [payload["online"] for payload in events["camera_updated"]] == [True]
+
+
 def test_edit_keeps_concurrently_stored_thumbnail(site):
     camera = CameraFactory(site=site)
     Camera.objects.update(thumbnail="new.jpg")

@@ -1,3 +1,5 @@
+from django.contrib import admin
+
 from lintel.calls.credentials import compute_ha1
 from lintel.calls.models import Intercom
 from lintel.calls.tests.factories import IntercomFactory
@@ -29,3 +31,12 @@ def test_websocket_credentials_include_address(site, console_client, settings):
     )
 
     assert credentials["Address"] == "wss://desk.example.com/ws/intercom"
+
+
+def test_edit_keeps_concurrently_issued_sip_password(site):
+    intercom = IntercomFactory(site=site, protocol="sip", sip_ha1="revoked-ha1")
+    Intercom.objects.update(sip_ha1="new-ha1")
+
+    admin.site.get_model_admin(Intercom).save_device(intercom, ["name"])
+
+    assert Intercom.objects.get().sip_ha1 == "new-ha1"
