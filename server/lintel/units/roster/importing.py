@@ -61,11 +61,13 @@ class ImportPlanner:
     def __init__(self, site: Site) -> None:
         self.site = site
         self.plan = ImportPlan()
+        # Read before the units, which then include the unit of a concurrently added resident.
+        residents = list(Resident.objects.filter(site=site))
         units_by_id = Unit.objects.filter(site=site).in_bulk()
         self.units = {unit.label.casefold(): unit for unit in units_by_id.values()}
         self.residents = {
             build_resident_key(units_by_id[resident.unit_id].label, resident.name): resident
-            for resident in Resident.objects.filter(site=site)
+            for resident in residents
         }
 
     def plan_unit(self, entry: RosterEntry) -> Outcome:

@@ -1,4 +1,5 @@
 import pytest
+from django.db import connection
 
 from lintel.units.models import Resident, Unit
 from lintel.units.roster.errors import RosterCellsError
@@ -84,6 +85,18 @@ def test_unit_that_lost_leading_zero_is_rejected(site):
     assert error.value.cell_errors == [
         (2, "Unit", "Is “101” the existing unit “0101”? Write it the same way.")
     ]
+
+
+def test_import_succeeds_while_unit_with_resident_is_added(site):
+    def add_resident_before_select(execute, sql, *arguments):
+        if sql.startswith("SELECT"):
+            ResidentFactory(site=site)
+        return execute(sql, *arguments)
+
+    with connection.execute_wrapper(add_resident_before_select):
+        import_rows(site, "7B,Asha,")
+
+    assert ("7B", "Asha", "") in list_residents(site)
 
 
 def test_query_count_is_independent_of_row_count(site, django_assert_num_queries):
