@@ -35,12 +35,12 @@ def sign_in(request: HttpRequest, *, email: str, password: str) -> StaffSession:
 
 @transaction.atomic
 def create_session(user: StaffUser) -> StaffSession:
-    """Raises InvalidCredentialsError if the password changed after `user` was loaded.
+    """Raises InvalidCredentialsError if `password` or `is_active` changed after `user` was loaded.
 
-    Otherwise a sign-in that is still hashing the old password would outlive revoke_sessions().
+    Otherwise a sign-in that is still hashing the password would outlive revoke_sessions().
     """
     users = StaffUser.objects.select_for_update(no_key=True)
-    if not users.filter(id=user.id, password=user.password).exists():
+    if not users.filter(id=user.id, password=user.password, is_active=True).exists():
         raise InvalidCredentialsError
 
     user.sessions.filter(refreshed_at__lte=timezone.now() - SESSION_IDLE_TIMEOUT).delete()

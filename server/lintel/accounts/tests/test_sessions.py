@@ -105,3 +105,10 @@ def test_password_change_during_sign_in_creates_no_session(staff_user):
 
     with pytest.raises(InvalidCredentialsError):
         create_session(staff_user)
+
+
+def test_deactivation_during_sign_in_creates_no_session(staff_user):
+    StaffUser.objects.update(is_active=False)
+
+    with pytest.raises(InvalidCredentialsError):
+        create_session(staff_user)
