@@ -39,7 +39,17 @@ def wait_until(condition: Callable[[], Result], *, timeout_seconds: float = 30) 
 
 
 def find_free_port() -> int:
-    with socket.create_server(("127.0.0.1", 0)) as listener:
+    """Return a port in TIME_WAIT, which a server with SO_REUSEADDR can bind.
+
+    While that state lasts, 60 seconds on Linux, the kernel assigns the port to no other socket.
+    """
+    with (
+        socket.create_server(("127.0.0.1", 0)) as listener,
+        socket.create_connection(listener.getsockname()),
+    ):
+        # The side that closes first enters TIME_WAIT.
+        accepted_socket, _ = listener.accept()
+        accepted_socket.close()
         return int(listener.getsockname()[1])
 
 
