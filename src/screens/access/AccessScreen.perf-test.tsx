@@ -1,4 +1,5 @@
 import {NavigationContainer} from '@react-navigation/native';
+import {cleanupAsync} from '@testing-library/react-native';
 import {measureRenders} from 'reassure';
 
 import {buildAccessEvent, buildAccessPoint} from '../../../test/factories/access';
@@ -31,6 +32,8 @@ async function measureHistoryUpdate(update: (app: TestApp) => Promise<unknown>) 
       renderRowSpy.mockClear();
       await update(app);
       await flushUpdates();
+      // Reassure does not await the unmount, whose act() scope would overlap the next run.
+      await cleanupAsync();
     },
   });
   return renderRowSpy.mock.calls.map(([props]) => props.title);
