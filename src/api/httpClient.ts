@@ -34,6 +34,7 @@ export class HttpClient {
   private sessionNumber = 0;
   /** When the latest request that succeeded was sent. */
   private lastSuccessSentAtMs = 0;
+  private unreachableCount = 0;
 
   constructor(private readonly callbacks: HttpClientCallbacks) {}
 
@@ -52,6 +53,7 @@ export class HttpClient {
 
   async sendAnonymous<Data>({body, ...config}: ApiRequest): Promise<ApiResult<Data>> {
     const sentAtMs = Date.now();
+    const {unreachableCount} = this;
     try {
       const response = await axios.request<Data>({
         timeout: REQUEST_TIMEOUT_MS,
@@ -60,7 +62,10 @@ export class HttpClient {
         data: body,
       });
       this.lastSuccessSentAtMs = sentAtMs;
-      this.callbacks.onReachabilityMeasured(true);
+      // A response that was in flight when the connection failed does not indicate recovery.
+      if (unreachableCount === this.unreachableCount) {
+        this.callbacks.onReachabilityMeasured(true);
+      }
       this.measureClockOffset(response.headers['x-server-time'], sentAtMs);
       return {data: response.data};
     } catch (cause) {
@@ -72,10 +77,16 @@ export class HttpClient {
         error.code === 'unreachable' ||
         (error.code === 'timeout' && !isUpload && !hasRecovered)
       ) {
-        this.callbacks.onReachabilityMeasured(false);
+        this.reportUnreachable();
       }
       return {error};
     }
+  }
+
+  /** Marks the server unreachable until a request sent after this call succeeds. */
+  reportUnreachable(): void {
+    this.unreachableCount += 1;
+    this.callbacks.onReachabilityMeasured(false);
   }
 
   getAccessToken(): Promise<ApiResult<AccessToken>> {

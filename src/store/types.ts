@@ -6,6 +6,7 @@ import type {
 } from '@reduxjs/toolkit';
 
 import type {ApiContext} from '../api/baseApi';
+import type {HttpClient} from '../api/httpClient';
 import type {SiteSocket} from '../api/socket';
 import type {Services} from '../services';
 import type {RootState} from './rootReducer';
@@ -23,6 +24,7 @@ export type StartListening = TypedStartListening<RootState, AppDispatch, ThunkEx
 export interface SiteContext {
   dispatch: AppDispatch;
   getState(): RootState;
+  httpClient: HttpClient;
   services: Services;
   /** Identifies the site and its server in storage keys. */
   siteKey: string;

@@ -4,7 +4,6 @@ import {api} from '../../api/generated';
 import {SECOND_MS} from '../../constants/timing';
 import {startInterval} from '../../utils/timers';
 import {
-  reachabilityMeasured,
   selectConnectionStatus,
   socketConnected,
   socketDisconnected,
@@ -17,6 +16,7 @@ const HEALTH_CHECK_INTERVAL_MS = 3 * SECOND_MS;
 export function startConnectionListener({
   dispatch,
   getState,
+  httpClient,
   signal,
   socket,
   startListening,
@@ -48,7 +48,7 @@ export function startConnectionListener({
   NetInfo.configure({reachabilityShouldRun: () => false});
   const unsubscribeFromNetwork = NetInfo.addEventListener(({isConnected}) => {
     if (isConnected === false) {
-      dispatch(reachabilityMeasured(false));
+      httpClient.reportUnreachable();
     } else {
       checkHealth();
     }

@@ -53,6 +53,7 @@ export function startSiteLifecycleListener(
       const context: SiteContext = {
         dispatch,
         getState,
+        httpClient: extra.httpClient,
         services: extra.services,
         siteKey,
         signal,
