@@ -6,6 +6,9 @@ type PlaybackStatus = 'connecting' | 'verifying' | 'live' | 'stalled' | 'failed'
 
 const STALL_TIMEOUT_MS = 2 * SECOND_MS;
 
+/** A new player replays the last three segments of a frozen stream. Playback must outlast them. */
+const VERIFICATION_MS = 10 * SECOND_MS;
+
 /** How long each status may last. The relay can take several seconds to start an idle camera. */
 const STATUS_TIMEOUTS_MS = {
   connecting: 15 * SECOND_MS,
@@ -19,18 +22,11 @@ interface PlaybackWatchdog {
   handleError(): void;
 }
 
-interface WatchdogOptions {
-  /** How long the position must advance before the status is `live`. */
-  verificationMs: number;
-  /** Called when the player needs a remount. Must keep its identity between renders. */
-  onTimeout(): void;
-}
-
-/** Derives one player's status from its events. */
-export function usePlaybackWatchdog({
-  verificationMs,
-  onTimeout,
-}: WatchdogOptions): PlaybackWatchdog {
+/**
+ * Derives one player's status from its events. `onTimeout` is called when the player needs a
+ * remount, and must keep its identity between renders.
+ */
+export function usePlaybackWatchdog(onTimeout: () => void): PlaybackWatchdog {
   const [status, setStatus] = useState<PlaybackStatus>('connecting');
   const previousPositionRef = useRef(Infinity);
   const playbackStartMsRef = useRef<number>(undefined);
@@ -50,7 +46,7 @@ export function usePlaybackWatchdog({
     // Android measures the position from the playlist's sliding start, so a stall can decrease it.
     if (positionSeconds > previousPositionRef.current) {
       playbackStartMsRef.current ??= Date.now();
-      setStatus(Date.now() - playbackStartMsRef.current < verificationMs ? 'verifying' : 'live');
+      setStatus(Date.now() - playbackStartMsRef.current < VERIFICATION_MS ? 'verifying' : 'live');
       clearTimeout(stallTimerRef.current);
       stallTimerRef.current = setTimeout(() => setStatus('stalled'), STALL_TIMEOUT_MS);
     }

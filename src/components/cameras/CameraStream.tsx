@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 
 import type {Camera} from '../../api/generated';
-import {SECOND_MS} from '../../constants/timing';
 import type {Thumbnail} from '../../hooks/useCameraThumbnail';
 import {usePlaybackWatchdog} from '../../hooks/usePlaybackWatchdog';
 import {useStreamUrl} from '../../hooks/useStreamUrl';
@@ -11,12 +10,6 @@ import {useServices} from '../../providers/ServicesProvider';
 import {useTheme} from '../../providers/ThemeProvider';
 import {CameraBadge} from './CameraBadge';
 import {CameraThumbnail} from './CameraThumbnail';
-
-/**
- * A new player replays the last three segments of a frozen stream, so after a retry playback must
- * outlast them before it is labelled live.
- */
-const RETRY_VERIFICATION_MS = 10 * SECOND_MS;
 
 interface PlaybackAttemptProps {
   uri: string;
@@ -29,23 +22,22 @@ function PlaybackAttempt({uri, thumbnail, isRetry, onTimeout}: PlaybackAttemptPr
   const {t} = useTranslation();
   const {VideoPlayer} = useServices();
   const {colors} = useTheme();
-  const {status, handleProgress, handleError} = usePlaybackWatchdog({
-    verificationMs: isRetry ? RETRY_VERIFICATION_MS : 0,
-    onTimeout,
-  });
+  const {status, handleProgress, handleError} = usePlaybackWatchdog(onTimeout);
   const hasFrame = status !== 'connecting' && status !== 'failed';
-  const isReconnecting = status === 'connecting' ? isRetry : status !== 'live';
+  const isPlaying = status === 'verifying' || status === 'live';
+  const isReconnecting = status === 'connecting' ? isRetry : !isPlaying;
   return (
     <>
       <VideoPlayer uri={uri} onProgress={handleProgress} onError={handleError} />
       {/* Above the player, because Android's video surface is black before the first frame. */}
       {!hasFrame && <CameraThumbnail thumbnail={thumbnail} showsAge={!isReconnecting} />}
-      {isReconnecting && status !== 'verifying' && (
+      {isReconnecting && (
         <View className="absolute inset-0 items-center justify-center bg-black/60">
           <ActivityIndicator color={colors.foreground} />
         </View>
       )}
       {isReconnecting && <CameraBadge tone="warning" label={t('cameras.reconnecting')} />}
+      {status === 'verifying' && <CameraBadge tone="secondary" label={t('cameras.checking')} />}
       {status === 'live' && <CameraBadge hasDot tone="danger" label={t('cameras.live')} />}
     </>
   );

@@ -27,33 +27,48 @@ function reportPositions(...positionsSeconds: number[]) {
   positionsSeconds.forEach(position => fireEvent(getPlayer(), 'progress', position));
 }
 
+function playVideo(durationMs: number) {
+  reportPositions(3, 3.25);
+  jest.setSystemTime(Date.now() + durationMs);
+  reportPositions(3.25 + durationMs / 1000);
+}
+
 function buildRelayedCamera(token: string, streamUrlExpiresAt: string): Camera {
   return buildCamera({id: 'lobby', streamUrl: `https://relay.test/${token}`, streamUrlExpiresAt});
 }
 
 describe('playback', () => {
-  it('shows Live once the position advances', async () => {
+  it('shows Live once the position has advanced for 10 seconds', async () => {
     await renderCamera();
 
-    reportPositions(3, 3.25);
+    playVideo(10_000);
 
     expect(screen.getByText('Live')).toBeOnTheScreen();
+  });
+
+  it('shows Checking while a new player may be replaying a frozen stream', async () => {
+    await renderCamera();
+
+    playVideo(9000);
+
+    expect(screen.getByText('Checking')).toBeOnTheScreen();
+    expect(screen.queryByText('Live')).toBeNull();
   });
 
   it.each([
     ['repeats', [3, 3]],
     ['decreases', [3, 2]],
-  ])('does not show Live when the position %s', async (_description, positions) => {
+  ])('shows no playback label when the position %s', async (_description, positions) => {
     await renderCamera();
 
     reportPositions(...positions);
 
-    expect(screen.queryByText('Live')).toBeNull();
+    expect(screen.queryByText(/Checking|Live/)).toBeNull();
   });
 
   it('replaces Live with Reconnecting after 2 seconds without progress', async () => {
     await renderCamera();
-    reportPositions(3, 3.25);
+    playVideo(10_000);
 
     await advanceTime(2000);
 
@@ -96,16 +111,14 @@ describe('playback', () => {
   });
 
   it.each([
-    ['Reconnecting', 9000],
+    ['Checking', 9000],
     ['Live', 10_000],
   ])('shows %s when a remounted player has played for %i ms', async (label, durationMs) => {
     await renderCamera();
     fireEvent(getPlayer(), 'error');
     await advanceTime(3000);
 
-    reportPositions(3, 3.25);
-    jest.setSystemTime(Date.now() + durationMs);
-    reportPositions(13);
+    playVideo(durationMs);
 
     expect(screen.getByText(label)).toBeOnTheScreen();
   });

@@ -1,5 +1,6 @@
 export const cameras = {
   live: 'Live',
+  checking: 'Checking',
   reconnecting: 'Reconnecting',
   offline: 'Camera offline',
   seconds: '{{count}} s',

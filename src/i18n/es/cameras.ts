@@ -1,5 +1,6 @@
 export const cameras = {
   live: 'En vivo',
+  checking: 'Verificando',
   reconnecting: 'Reconectando',
   offline: 'Cámara sin conexión',
   seconds: '{{count}} s',
