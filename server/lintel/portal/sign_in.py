@@ -4,10 +4,11 @@ import secrets
 from datetime import timedelta
 
 from django.conf import settings
-from django.db import connection, transaction
+from django.db import transaction
 from django.urls import reverse
 from django.utils import timezone
 
+from lintel.core.locks import lock_key
 from lintel.core.mail import enqueue_mail
 from lintel.core.models import PendingMail
 from lintel.core.tokens import hash_token
@@ -26,7 +27,7 @@ def request_sign_in_link(email: str) -> None:
 
     The link is stored for an unknown address too, so that both cases take about the same time.
     """
-    lock_email(email)
+    lock_key(email)
     delete_expired_sign_in_links()
     if SignInLink.objects.filter(email=email).count() >= MAX_UNUSED_LINK_COUNT:
         return
@@ -39,12 +40,6 @@ def request_sign_in_link(email: str) -> None:
     )
     if residents := list_residents(email):
         enqueue_mail(build_sign_in_mail(link, token, residents[0].site))
-
-
-def lock_email(email: str) -> None:
-    """Serialize the requests for `email`. An advisory lock, because `email` may have no row."""
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT pg_advisory_xact_lock(hashtext(%s))", [email])
 
 
 def delete_expired_sign_in_links() -> None:

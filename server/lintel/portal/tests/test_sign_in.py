@@ -1,13 +1,10 @@
-from concurrent.futures import ThreadPoolExecutor
-from contextlib import closing
 from datetime import timedelta
 
 import pytest
-from django.db import connection, transaction
 from django.test import Client
 
-from dev.processes import wait_until
 from lintel.core.models import PendingMail
+from lintel.core.tests.concurrency import run_overlapping
 from lintel.portal.queries import list_residents
 from lintel.portal.sign_in import request_sign_in_link
 from lintel.units.tests.factories import ResidentFactory
@@ -19,17 +16,6 @@ def request_link(client, email="elena@example.com"):
 
 def request_links(client, request_count):
     return [request_link(client) for _ in range(request_count)]
-
-
-def request_link_in_thread():
-    with closing(connection):
-        request_sign_in_link("elena@example.com")
-
-
-def is_blocking_other_transaction():
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
-        return cursor.rowcount > 0
 
 
 @pytest.fixture
@@ -105,11 +91,9 @@ def test_address_gets_at_most_three_unused_links(client, resident):
 
 
 def test_link_limit_counts_concurrent_requests(transactional_db, client, resident):
-    with ThreadPoolExecutor() as executor, transaction.atomic():
-        request_links(client, 3)
-        fourth_request = executor.submit(request_link_in_thread)
-        wait_until(lambda: fourth_request.done() or is_blocking_other_transaction())
-    fourth_request.result()
+    run_overlapping(
+        lambda: request_links(client, 3), lambda: request_sign_in_link("elena@example.com")
+    )
 
     assert PendingMail.objects.count() == 3
 

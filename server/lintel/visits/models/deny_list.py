@@ -77,7 +77,8 @@ class DenyListMatch(SiteScopedModel):
     """A match for which an incident was raised."""
 
     visit = models.ForeignKey(Visit, models.CASCADE, related_name="+", db_index=False)
-    entry = models.ForeignKey(DenyListEntry, models.CASCADE, related_name="+")
+    # A constraint would fail a check-in that overlaps the entry's deletion. Orphans are not read.
+    entry = models.ForeignKey(DenyListEntry, models.CASCADE, related_name="+", db_constraint=False)
     # False if the match was found in a queued write, whose author saw no warning.
     is_overridden = models.BooleanField()
 

@@ -3,7 +3,8 @@ from uuid import uuid4
 import pytest
 
 from lintel.alerts.models import Incident
-from lintel.visits.models import Visit
+from lintel.core.tests.concurrency import run_overlapping
+from lintel.visits.models import DenyListEntry, Visit
 from lintel.visits.services.registration import create_visit
 from lintel.visits.tests.factories import DenyListEntryFactory, VisitFactory
 
@@ -54,6 +55,20 @@ def test_incident_holds_reason_and_note(post_denied_visit):
 
     description = Incident.objects.get().description
     assert description == "Restraining order\nCamila Rojas: Escorted by police"
+
+
+def test_override_succeeds_while_entry_is_deleted(
+    transactional_db, deny_list_entry, post_denied_visit
+):
+    response = run_overlapping(deny_list_entry.delete, lambda: post_denied_visit(**OVERRIDE))
+
+    assert response.status_code == 201
+
+
+def test_entry_is_deleted_during_override(transactional_db, deny_list_entry, post_denied_visit):
+    run_overlapping(lambda: post_denied_visit(**OVERRIDE), deny_list_entry.delete)
+
+    assert not DenyListEntry.objects.exists()
 
 
 def test_note_without_match_raises_no_incident(post_visit):
