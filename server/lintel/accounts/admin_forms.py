@@ -7,9 +7,18 @@ from unfold.widgets import UnfoldAdminPasswordWidget
 
 from lintel.accounts.models import StaffUser, StaffUserManager
 from lintel.core.lengths import MAX_PASSWORD_LENGTH
+from lintel.core.locks import lock_key
+from lintel.sites.admin_base.versioning import VersionedForm
 
 
-class StaffUserForm(forms.ModelForm[StaffUser]):
+def normalize_and_lock_email(email: str) -> str:
+    """The lock makes a concurrent form's uniqueness check wait for this transaction's commit."""
+    normalized_email = StaffUserManager.normalize_email(email)
+    lock_key(normalized_email)
+    return normalized_email
+
+
+class StaffUserForm(VersionedForm):
     new_password = forms.CharField(
         label=_("New password"),
         help_text=_("Leave empty to keep the current password."),
@@ -34,7 +43,7 @@ class StaffUserForm(forms.ModelForm[StaffUser]):
             password_field.help_text = _("Leave empty to email them a link to set their own.")
 
     def clean_email(self) -> str:
-        return StaffUserManager.normalize_email(self.cleaned_data["email"])
+        return normalize_and_lock_email(self.cleaned_data["email"])
 
     def clean_new_password(self) -> str:
         password: str = self.cleaned_data["new_password"]

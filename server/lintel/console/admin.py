@@ -17,6 +17,7 @@ SETTINGS_FIELDS = ["name", "timezone", "language", "retention_days", "device_net
 class SiteAdmin(ConsoleAdmin):
     """An operator creates and edits every site; an administrator edits their own."""
 
+    form = SiteForm
     list_display = ("name", "timezone", "configured", "created_at")
     ordering = ("name",)
     search_fields = ("name__unaccent",)
@@ -32,7 +33,7 @@ class SiteAdmin(ConsoleAdmin):
         return sites if is_operator(request) else sites.filter(id=get_console_site(request).id)
 
     def get_form(self, request: HttpRequest, obj: Site | None = None, **kwargs: Any) -> Any:
-        return super().get_form(request, obj, form=SiteForm if obj else NewSiteForm, **kwargs)
+        return super().get_form(request, obj, form=self.form if obj else NewSiteForm, **kwargs)
 
     def get_fields(self, request: HttpRequest, obj: Site | None = None) -> list[Any]:
         if obj is None:

@@ -9,9 +9,11 @@ from unfold.widgets import (
     UnfoldAdminTextInputWidget,
 )
 
-from lintel.accounts.models import StaffUser, StaffUserManager
+from lintel.accounts.admin_forms import normalize_and_lock_email
+from lintel.accounts.models import StaffUser
 from lintel.console import services
 from lintel.core.lengths import MAX_EMAIL_LENGTH, MAX_NAME_LENGTH
+from lintel.sites.admin_base.versioning import VersionedForm
 from lintel.sites.models import Site
 from lintel.sites.validators import list_timezone_names, validate_network
 
@@ -28,7 +30,7 @@ class NetworkListField(SimpleArrayField):
             validate_network(network)
 
 
-class SiteForm(forms.ModelForm[Site]):
+class SiteForm(VersionedForm):
     class Meta:
         model = Site
         fields = ("name", "timezone", "language", "device_networks")
@@ -69,7 +71,7 @@ class NewSiteForm(SiteForm):
     )
 
     def clean_administrator_email(self) -> str:
-        email = StaffUserManager.normalize_email(self.cleaned_data["administrator_email"])
+        email = normalize_and_lock_email(self.cleaned_data["administrator_email"])
         if StaffUser.objects.filter(email=email).exists():
             raise forms.ValidationError(_("An account with this email already exists."))
         return email

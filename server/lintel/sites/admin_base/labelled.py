@@ -9,6 +9,7 @@ from django.http import HttpRequest, HttpResponse
 from django.utils.translation import gettext_lazy as _
 from unfold.decorators import action
 
+from lintel.core.locks import lock_key
 from lintel.sites.admin_base.label_ranges import LabelRangeForm
 from lintel.sites.admin_base.roles import get_console_site
 from lintel.sites.admin_base.scoping import SiteScopedAdmin, SiteScopedForm
@@ -28,6 +29,7 @@ def create_missing_labels(model: type[Any], site: Site, labels: list[str]) -> in
 class LabelledForm(SiteScopedForm):
     def clean_label(self) -> str:
         label: str = self.cleaned_data["label"]
+        lock_key(f"{self.site.id}:{label.casefold()}")
         site_rows = type(self.instance).objects.filter(site=self.site)
         if site_rows.filter(label__iexact=label).exclude(id=self.instance.id).exists():
             raise forms.ValidationError(_("“%(label)s” already exists."), params={"label": label})

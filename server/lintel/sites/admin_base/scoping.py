@@ -15,6 +15,7 @@ from unfold.admin import ModelAdmin, TabularInline
 
 from lintel.core.search import MAX_SEARCH_LENGTH
 from lintel.sites.admin_base.roles import get_console_site, is_site_administrator
+from lintel.sites.admin_base.versioning import VersionedAdminMixin, VersionedForm
 from lintel.sites.models import Site
 
 
@@ -44,7 +45,7 @@ class RolePermissionsMixin(BaseModelAdmin[Any]):
         return self.can_delete and self.has_view_permission(request)
 
 
-class ConsoleAdmin(RolePermissionsMixin, ModelAdmin):
+class ConsoleAdmin(RolePermissionsMixin, VersionedAdminMixin, ModelAdmin):
     list_before_template = "sites/setup_reminder.html"
     list_per_page = 50
     show_facets = admin.ShowFacets.NEVER
@@ -71,7 +72,7 @@ class ConsoleAdmin(RolePermissionsMixin, ModelAdmin):
         return redirect(f"admin:{self.opts.app_label}_{self.opts.model_name}_changelist")
 
 
-class SiteScopedForm(forms.ModelForm[Any]):
+class SiteScopedForm(VersionedForm):
     """Sets the instance's site before validation. The admin sets `site` on each form class."""
 
     site: Site
@@ -123,7 +124,7 @@ class SiteScopedAdmin(SiteScopeMixin, ConsoleAdmin):
         return form_class
 
 
-class SiteScopedInline(SiteScopeMixin, TabularInline):
+class SiteScopedInline(SiteScopeMixin, VersionedAdminMixin, TabularInline):
     def get_formset(self, request: HttpRequest, obj: Model | None = None, **kwargs: Any) -> Any:
         formset_class = super().get_formset(request, obj, **kwargs)
         formset_class.form.site = get_console_site(request)
