@@ -43,7 +43,7 @@ def clear_previous_default(access_point: AccessPoint) -> None:
     defaults = select_access_points().filter(
         site_id=access_point.site_id, type=access_point.type, is_default=True
     )
-    for previous_default in defaults.exclude(id=access_point.id):
+    for previous_default in defaults.exclude(id=access_point.id).select_for_update(no_key=True):
         previous_default.is_default = False
         previous_default.save(update_fields=["is_default", "updated_at"])
         publish_access_point(previous_default)

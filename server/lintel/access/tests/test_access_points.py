@@ -3,6 +3,8 @@ import pytest
 from lintel.access.models import AccessPoint
 from lintel.access.services.access_points import find_linked_access_point, save_access_point
 from lintel.access.tests.factories import AccessEventFactory, AccessPointFactory
+from lintel.core.tests.concurrency import run_overlapping
+from lintel.devices.health import Health, record_health
 
 
 def list_names(client):
@@ -49,6 +51,21 @@ def test_new_default_replaces_previous_default(site):
     save_access_point(AccessPointFactory.build(site=site, name="Lobby", is_default=True))
 
     assert AccessPoint.objects.get(is_default=True).name == "Lobby"
+
+
+def test_previous_default_is_published_with_concurrent_health_change(
+    transactional_db, site, capture_events
+):
+    previous_default = AccessPointFactory(site=site, is_default=True)
+    new_default = AccessPointFactory.build(site=site, is_default=True)
+
+    with capture_events() as events:
+        run_overlapping(
+            lambda: record_health(previous_default, Health.OFFLINE),
+            lambda: save_access_point(new_default),
+        )
+
+    assert events["access_point_updated"][0]["online"] is False
 
 
 def test_edit_is_published(access_point, capture_events):
