@@ -1,9 +1,10 @@
+import asyncio
 import json
 import re
 
 import httpx
 import pytest
-from websockets.sync.client import connect
+from websockets.asyncio.client import connect
 
 from dev.processes import STARTUP_TIMEOUT_SECONDS, wait_until
 from lintel.accounts.tests.factories import PASSWORD, StaffUserFactory
@@ -17,6 +18,11 @@ pytestmark = pytest.mark.gateway
 @pytest.fixture(autouse=True)
 def use_production_hasher(settings):
     settings.PASSWORD_HASHERS = ["django.contrib.auth.hashers.PBKDF2PasswordHasher"]
+
+
+@pytest.fixture
+def intercom_secret(site):
+    return issue_intercom_secret(IntercomFactory(site=site))
 
 
 @pytest.mark.parametrize("module_name", ["dev", "pytest", "aiohttp"])
@@ -53,12 +59,15 @@ def test_visit_event_reaches_both_processes(
     assert second_socket.wait_for_event("visit_updated") == visit
 
 
-def test_intercom_connects(nginx, ssl_context, site):
+async def test_intercom_connects(nginx, ssl_context, intercom_secret):
     url = f"wss://127.0.0.1:{nginx.https_port}/ws/intercom"
-    headers = {"Authorization": f"Bearer {issue_intercom_secret(IntercomFactory(site=site))}"}
+    headers = {"Authorization": f"Bearer {intercom_secret}"}
 
-    with connect(url, ssl=ssl_context, additional_headers=headers, proxy=None) as socket:
-        assert json.loads(socket.recv(timeout=30))["type"] == "ready"
+    # The threaded client reads and writes one TLS socket concurrently, which can lose the request.
+    async with connect(url, ssl=ssl_context, additional_headers=headers, proxy=None) as socket:
+        message = await asyncio.wait_for(socket.recv(), timeout=30)
+
+    assert json.loads(message)["type"] == "ready"
 
 
 def test_administrator_signs_in_to_console(https_client, nginx, site):
